@@ -1,0 +1,28 @@
+const ADAPTER_TESTS = '<rootDir>/src/lib/**/*.test.ts';
+const SCREEN_TESTS = '<rootDir>/src/**/*.test.tsx';
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: __dirname,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpPlatform.ts'],
+    testMatch: [ADAPTER_TESTS, SCREEN_TESTS],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'domain',
+      rootDir: __dirname,
+      testMatch: ['<rootDir>/{src,plugins}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/lib/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
