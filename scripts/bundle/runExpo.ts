@@ -1,0 +1,28 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
+export const MOBILE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'mobile');
+
+const OFFLINE_ENVIRONMENT = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const MAX_OUTPUT_BYTES = 64_000_000;
+
+type ExpoProgram = 'cli' | 'autolinking';
+type RunOptions = { projectDirectory?: string; environment?: Record<string, string> };
+
+/** Runs a program of the expo package without network access and returns its standard output. */
+export async function runExpo(
+  program: ExpoProgram,
+  args: string[],
+  { projectDirectory = MOBILE_DIRECTORY, environment }: RunOptions = {},
+): Promise<string> {
+  const programPath = createRequire(__filename).resolve(`expo/bin/${program}`);
+  const { stdout } = await promisify(execFile)(process.execPath, [programPath, ...args], {
+    cwd: projectDirectory,
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
+  return stdout;
+}
