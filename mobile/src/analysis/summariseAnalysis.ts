@@ -1,0 +1,54 @@
+import type { NoMatchReason, OtherSound, RankedMatch } from '../types/recording';
+import type { ClassifierOutput, WindowProbabilities } from './classifier';
+import { OTHER_SOUNDS } from './otherSounds';
+import { MIN_CONFIDENT_SCORE, rankMatches } from './rankMatches';
+
+export type AnalysisSummary = {
+  matches: RankedMatch[];
+  hasSpeech: boolean;
+  /** Set only when no match is confident and the audio shows a cause. */
+  noMatchReason?: NoMatchReason;
+};
+
+/** Low, because a missed conversation is a privacy fault and a false warning costs little. */
+const MIN_SPEECH_PROBABILITY = 0.01;
+const MIN_REASON_PROBABILITY = 0.1;
+/** -60 dBFS. */
+const MAX_QUIET_RMS_LEVEL = 0.001;
+const MIN_LOUD_CLIPPED_FRACTION = 0.01;
+
+function getMaximum(
+  windows: WindowProbabilities[],
+  getValue: (window: WindowProbabilities) => number,
+): number {
+  return windows.reduce((maximum, window) => Math.max(maximum, getValue(window)), 0);
+}
+
+function getSoundProbability(windows: WindowProbabilities[], sound: OtherSound): number {
+  return getMaximum(windows, ({ otherSounds }) => otherSounds[sound]);
+}
+
+function findNoMatchReason(windows: WindowProbabilities[]): NoMatchReason | undefined {
+  if (getMaximum(windows, ({ rmsLevel }) => rmsLevel) < MAX_QUIET_RMS_LEVEL) {
+    return 'tooQuiet';
+  }
+  const likeliestSound = OTHER_SOUNDS.reduce((best, sound) =>
+    getSoundProbability(windows, sound) > getSoundProbability(windows, best) ? sound : best,
+  );
+  if (getSoundProbability(windows, likeliestSound) >= MIN_REASON_PROBABILITY) {
+    return likeliestSound;
+  }
+  const clippedFraction = getMaximum(windows, (window) => window.clippedFraction);
+  return clippedFraction >= MIN_LOUD_CLIPPED_FRACTION ? 'tooLoud' : undefined;
+}
+
+export function summariseAnalysis(
+  output: ClassifierOutput,
+  isSpeciesAbsent?: (speciesId: string) => boolean,
+): AnalysisSummary {
+  const matches = rankMatches(output, isSpeciesAbsent);
+  const hasSpeech = getSoundProbability(output.windows, 'speech') >= MIN_SPEECH_PROBABILITY;
+  const hasConfidentMatch = matches.some(({ score }) => score >= MIN_CONFIDENT_SCORE);
+  const noMatchReason = hasConfidentMatch ? undefined : findNoMatchReason(output.windows);
+  return { matches, hasSpeech, noMatchReason };
+}
