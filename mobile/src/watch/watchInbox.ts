@@ -5,4 +5,6 @@ export type WatchInbox = {
   /** A URI that FileStorage accepts, without a trailing slash. */
   directoryUri: string;
   subscribe: (onFileArrived: () => void) => Unsubscribe;
+  /** Tells the watch to delete its copy. The message can be lost; the watch then sends again. */
+  acknowledgeFile: (fileName: string) => void;
 };
