@@ -1,0 +1,70 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import sharp, { type Sharp } from 'sharp';
+
+import { PALETTE } from '../../mobile/src/components/illustrations/palette';
+import {
+  getWrenLayers,
+  type WrenLayer,
+} from '../../mobile/src/components/illustrations/wrenLayers';
+
+const CANVAS_SIZE_PX = 1024;
+const FAVICON_SIZE_PX = 96;
+const BACKGROUND_COLOR = '#d4b88a';
+/** Keeps the logo inside Android's safe zone, a centred circle 66/108 of the canvas wide. */
+const ADAPTIVE_SCALE = 2.7;
+
+const LOGO_LAYERS: WrenLayer[] = getWrenLayers({ eye: 'open', bill: 'open', wing: 'folded' });
+
+function drawLogo(mapColor: (color: string) => string = (color) => color): string {
+  const paths = LOGO_LAYERS.map(
+    ({ d, fill, stroke = 'none', strokeWidth = 0 }) =>
+      `<path d="${d}" fill="${mapColor(fill)}" stroke="${mapColor(stroke)}" stroke-width="${strokeWidth}"/>`,
+  );
+  return `<g transform="translate(-102 -98)" stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</g>`;
+}
+
+function drawDisc(radius: number): string {
+  return `<circle r="${radius}" fill="${PALETTE.sun}"/>`;
+}
+
+/** Android tints a themed icon by its alpha channel alone, so the outlines become gaps. */
+function drawMonochromeLogo(): string {
+  const [legs] = LOGO_LAYERS;
+  const stencil = drawLogo((color) => {
+    if (color === 'none') {
+      return color;
+    }
+    return color === PALETTE.outline || color === PALETTE.bark ? 'black' : 'white';
+  });
+  const legsPath = `<path transform="translate(-102 -98)" d="${legs.d}" stroke="white" stroke-width="6" stroke-linecap="round"/>`;
+  return `<mask id="logo">${stencil}${legsPath}</mask><circle r="150" mask="url(#logo)"/>`;
+}
+
+/** Renders `content`, whose origin is the centre of the canvas. */
+function renderCanvas(content: string, scale: number): Sharp {
+  const centre = CANVAS_SIZE_PX / 2;
+  return sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE_PX}" height="${CANVAS_SIZE_PX}"><g transform="translate(${centre} ${centre}) scale(${scale})">${content}</g></svg>`,
+    ),
+  );
+}
+
+/** Writes the launcher icons, the splash image and the favicon. */
+export async function writeAppArtwork(outputDirectory: string): Promise<void> {
+  // The disc keeps the dark outline visible on a dark splash screen or browser tab.
+  const badge = drawDisc(124) + drawLogo();
+  const images: Record<string, Sharp> = {
+    'icon.png': renderCanvas(drawLogo(), 4.2).flatten({ background: BACKGROUND_COLOR }),
+    'adaptive-icon.png': renderCanvas(drawLogo(), ADAPTIVE_SCALE),
+    'adaptive-icon-monochrome.png': renderCanvas(drawMonochromeLogo(), ADAPTIVE_SCALE),
+    'splash-icon.png': renderCanvas(badge, 4),
+    'favicon.png': renderCanvas(badge, 4.1).resize(FAVICON_SIZE_PX),
+  };
+  await mkdir(outputDirectory, { recursive: true });
+  for (const [fileName, image] of Object.entries(images)) {
+    await image.png({ compressionLevel: 9 }).toFile(path.join(outputDirectory, fileName));
+  }
+}
