@@ -1,5 +1,6 @@
 const ADAPTER_TESTS = '<rootDir>/src/lib/**/*.test.ts';
 const SCREEN_TESTS = '<rootDir>/src/**/*.test.tsx';
+const LOGGING_SETUP = '<rootDir>/test/setUpLogging.ts';
 
 function createPlatformProject(platform) {
   return {
@@ -8,7 +9,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpPlatform.ts'],
+    setupFilesAfterEnv: [LOGGING_SETUP, '<rootDir>/test/setUpPlatform.ts'],
     testMatch: [ADAPTER_TESTS, SCREEN_TESTS],
   };
 }
@@ -20,6 +21,7 @@ module.exports = {
       displayName: 'domain',
       rootDir: __dirname,
       testMatch: ['<rootDir>/{src,plugins}/**/*.test.ts'],
+      setupFilesAfterEnv: [LOGGING_SETUP],
       testPathIgnorePatterns: ['<rootDir>/src/lib/'],
     },
     createPlatformProject('ios'),

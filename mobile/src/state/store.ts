@@ -1,5 +1,7 @@
 export type Unsubscribe = () => void;
 
+export type LoadStatus = 'loading' | 'ready' | 'failed';
+
 /** A value that React reads with `useStore`. The state is replaced, never mutated. */
 export type ReadonlyStore<State> = {
   getState: () => State;

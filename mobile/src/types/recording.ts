@@ -1,5 +1,8 @@
 export const RECORDING_SOURCES = ['phone', 'watch', 'import'] as const;
 export const RECORDING_STATUSES = ['pending', 'analysing', 'analysed', 'failed'] as const;
+export const CONFIDENCE_LEVELS = ['possible', 'likely', 'veryLikely'] as const;
+export const OTHER_SOUNDS = ['frog', 'insect', 'squirrel', 'dog', 'speech', 'machine'] as const;
+export const NO_MATCH_REASONS = [...OTHER_SOUNDS, 'tooQuiet', 'tooLoud'] as const;
 
 export type RecordingSource = (typeof RECORDING_SOURCES)[number];
 export type RecordingStatus = (typeof RECORDING_STATUSES)[number];
@@ -8,12 +11,12 @@ export type TimeRange = { startSec: number; endSec: number };
 
 export type Coordinates = { lat: number; lon: number };
 
-export type ConfidenceLevel = 'possible' | 'likely' | 'veryLikely';
+export type ConfidenceLevel = (typeof CONFIDENCE_LEVELS)[number];
 
 /** The non-bird sounds that the app can name. */
-export type OtherSound = 'frog' | 'insect' | 'squirrel' | 'dog' | 'speech' | 'machine';
+export type OtherSound = (typeof OTHER_SOUNDS)[number];
 
-export type NoMatchReason = OtherSound | 'tooQuiet' | 'tooLoud';
+export type NoMatchReason = (typeof NO_MATCH_REASONS)[number];
 
 /** One species in the result of an analysis. */
 export type RankedMatch = {

@@ -1,0 +1,45 @@
+import type { ContributionState } from '../types/contribution';
+
+export const contributionText = {
+  title: 'Contributions',
+  send: 'Send to help training',
+  consentIntroduction:
+    "Yardsong's makers will listen to this recording and may train the app on it.",
+  disclosureTitle: 'What is sent',
+  disclosures: {
+    audio: 'The sound itself',
+    analysis: "The app's matches, and whether it heard speech",
+    installId: 'A random ID for this copy of the app',
+    formatDate: (dateTime: string): string => `When you recorded it: ${dateTime}`,
+    formatSpecies: (speciesName: string): string => `The bird you confirmed: ${speciesName}`,
+    formatPosition: (position: string): string => `Where you recorded it: ${position}`,
+    formatName: (name: string): string => `Your display name: ${name}`,
+  },
+  speechWarning: 'We heard people talking',
+  speechWarningMessage: 'Listen first, and send it only if everyone in it would agree.',
+  uncheckedWarning: 'Not checked for speech',
+  archiveConsent: 'Allow posting on the public archive',
+  archiveConsentMessage:
+    'The makers may post it on xeno-canto with your display name and a location rounded to about 7 miles. Anyone could then reuse it non-commercially, with credit (CC BY-NC-SA 4.0). You can’t change this once sending starts.',
+  consentConfirm: 'Send',
+  archiveAllowed: 'May be posted on the public archive',
+  archiveRefused: 'For training only',
+  importNotAllowed: "An imported sound can't be sent for training, as it may be someone else's.",
+  states: {
+    queued: 'Queued',
+    uploading: 'Uploading',
+    sent: 'Sent',
+    failed: 'Failed',
+  } satisfies Record<ContributionState, string>,
+  sentAndDeleted: 'Sent (local copy deleted)',
+  queuedMessage: 'It will be sent when you have a connection.',
+  formatNextAttempt: (time: string): string => `We'll try again at ${time}.`,
+  formatSent: (date: string): string => `Sent ${date}. Thank you!`,
+  missingFile: 'The sound file is missing from this phone.',
+  unidentified: 'Unidentified sound',
+  retry: 'Retry',
+  empty: 'No contributions yet',
+  emptyMessage: 'Open a recording and tap “Send to help training”.',
+  openLibrary: 'Open Library',
+  loadFailed: "We couldn't open your contributions",
+};

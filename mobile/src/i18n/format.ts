@@ -1,0 +1,54 @@
+const LOCALE = 'en-US';
+
+/** Builds the formatter on first use, because building one is slow on Android. */
+function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: string | Date) => string {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (date) => {
+    formatter ??= new Intl.DateTimeFormat(LOCALE, options);
+    return formatter.format(new Date(date));
+  };
+}
+
+const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
+
+export const formatDate = createDateFormatter(DATE_OPTIONS);
+export const formatTime = createDateFormatter(TIME_OPTIONS);
+export const formatDateTime = createDateFormatter({ ...DATE_OPTIONS, ...TIME_OPTIONS });
+const formatMonthOfDate = createDateFormatter({ month: 'long' });
+
+/** `month` is 1 to 12. */
+export function formatMonth(month: number): string {
+  return formatMonthOfDate(new Date(2000, month - 1, 15));
+}
+
+/** Returns minutes and whole seconds, for example "0:07". */
+export function formatDuration(durationSec: number): string {
+  const wholeSeconds = Math.floor(durationSec);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+export function formatBytes(byteCount: number): string {
+  if (byteCount < 1e6) {
+    return `${Math.ceil(byteCount / 1e3)} KB`;
+  }
+  return byteCount < 1e9
+    ? `${(byteCount / 1e6).toFixed(1)} MB`
+    : `${(byteCount / 1e9).toFixed(2)} GB`;
+}
+
+/** Returns "1 recording" or "2 recordings". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPosition({ lat, lon }: { lat: number; lon: number }): string {
+  const latitude = `${Math.abs(lat).toFixed(2)}° ${lat < 0 ? 'S' : 'N'}`;
+  const longitude = `${Math.abs(lon).toFixed(2)}° ${lon < 0 ? 'W' : 'E'}`;
+  return `${latitude}, ${longitude}`;
+}
+
+/** Joins the facts of one line of secondary text. */
+export function joinFacts(...facts: (string | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

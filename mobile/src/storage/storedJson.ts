@@ -1,0 +1,28 @@
+import type { KeyValueStorage } from './keyValueStorage';
+
+/** Each batch is parsed in a task of its own, which keeps the JS thread responsive. */
+const BATCH_SIZE = 250;
+
+/** Returns undefined for text that is not JSON, which every parser of stored values rejects. */
+export function parseJson(text: string | null): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
+/** Parses the value of every key that starts with `prefix`. Maps the rest of the key to the result. */
+export async function readByPrefix<Value>(
+  storage: KeyValueStorage,
+  prefix: string,
+  parseValue: (text: string | null) => Value,
+): Promise<Map<string, Value>> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const values = new Map<string, Value>();
+  for (let startIndex = 0; startIndex < keys.length; startIndex += BATCH_SIZE) {
+    const pairs = await storage.multiGet(keys.slice(startIndex, startIndex + BATCH_SIZE));
+    pairs.forEach(([key, text]) => values.set(key.slice(prefix.length), parseValue(text)));
+  }
+  return values;
+}
