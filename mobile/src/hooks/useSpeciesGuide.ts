@@ -1,0 +1,49 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { useRuntime } from '../context/RuntimeContext';
+import { groupGuideSpecies, type GuideFilter } from '../guide/guideFilters';
+import { buildLifeList, type LifeList } from '../guide/lifeList';
+import type { HabitatGroup, Species } from '../types/species';
+import { useAsyncValue } from './useAsyncValue';
+import { useStore, useStoreSelector } from './useStore';
+
+export type GuideCriteria = { query: string; filter: GuideFilter; habitat: HabitatGroup | null };
+
+export type SpeciesGuideState = {
+  criteria: GuideCriteria;
+  updateCriteria: (changes: Partial<GuideCriteria>) => void;
+  speciesByFilter: Record<GuideFilter, Species[]>;
+  lifeList: LifeList;
+  hasPosition: boolean;
+};
+
+export const DEFAULT_CRITERIA: GuideCriteria = { query: '', filter: 'all', habitat: null };
+
+export function useSpeciesGuide(): SpeciesGuideState {
+  const { locationRanking, recordingRepository, settingsStore } = useRuntime();
+  const { recordings } = useStore(recordingRepository);
+  const isLocationOn = useStoreSelector(settingsStore, (settings) => settings.useLocation);
+  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const { value: position } = useAsyncValue(
+    useCallback(
+      async () => (isLocationOn ? await locationRanking.findPosition() : undefined),
+      [isLocationOn, locationRanking],
+    ),
+  );
+
+  const { query, habitat } = criteria;
+  const month = new Date().getMonth() + 1;
+  const lifeList = useMemo(() => buildLifeList(recordings), [recordings]);
+  const speciesByFilter = useMemo(
+    () => groupGuideSpecies({ query, habitat, month, position, lifeList }),
+    [query, habitat, month, position, lifeList],
+  );
+
+  return {
+    criteria,
+    updateCriteria: (changes) => setCriteria((current) => ({ ...current, ...changes })),
+    speciesByFilter,
+    lifeList,
+    hasPosition: position !== undefined,
+  };
+}

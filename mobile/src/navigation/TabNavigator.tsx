@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components/Icon';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { useTheme } from '../hooks/useTheme';
+import { commonText } from '../i18n/commonText';
+import { libraryText } from '../i18n/libraryText';
+import { recordText } from '../i18n/recordText';
+import { settingsText } from '../i18n/settingsText';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { RecordScreen } from '../screens/RecordScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { typography } from '../theme';
+import type { TabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 58;
+
+const TAB_ICONS: Record<keyof TabParamList, { focused: IconName; idle: IconName }> = {
+  Record: { focused: 'microphone', idle: 'microphone-outline' },
+  Library: { focused: 'book-music', idle: 'book-music-outline' },
+  Settings: { focused: 'cog', idle: 'cog-outline' },
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        header: ({ options }) => (
+          <ScreenHeader
+            title={options.title}
+            action={options.headerRight?.({ canGoBack: false })}
+          />
+        ),
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name][focused ? 'focused' : 'idle']}
+            size={24}
+            color={focused ? 'heading' : 'secondary'}
+          />
+        ),
+        tabBarButtonTestID: `tab.${route.name.toLowerCase()}`,
+        tabBarActiveTintColor: colors.heading,
+        tabBarActiveBackgroundColor: colors.tonal,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelStyle: typography.badge,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      })}
+    >
+      <Tab.Screen
+        name="Record"
+        component={RecordScreen}
+        options={{ title: commonText.appName, tabBarLabel: recordText.tab }}
+      />
+      <Tab.Screen name="Library" component={LibraryScreen} options={{ title: libraryText.tab }} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: settingsText.tab }}
+      />
+    </Tab.Navigator>
+  );
+}
