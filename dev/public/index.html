@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="stylesheet" href="/page.css" />
+    <link rel="stylesheet" href="/panel.css" />
+    <script src="/preview/onnxruntime/ort.wasm.min.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

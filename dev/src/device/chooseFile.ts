@@ -1,0 +1,13 @@
+export const AUDIO_FILE_TYPES = 'audio/*,.m4a,.mp3,.wav,.flac';
+
+/** Opens the browser's file dialog. Resolves to null when the user cancels. */
+export function chooseFile(acceptedTypes: string): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = acceptedTypes;
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
