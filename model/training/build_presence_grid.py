@@ -30,11 +30,17 @@ MONTH_COUNT = 12
 WEEK_COUNT = 48
 CELL_SIZE_DEGREES = 2
 
-# The threshold is a fraction of each species' own peak reporting frequency. A fixed threshold
-# marks rarely reported residents, such as owls and rails, as absent.
-MIN_FRACTION_OF_PEAK = 0.02
+# The makers' presence threshold. Applied to single cells, it marks resident owls as absent.
+REGULAR_FREQUENCY = 0.03
+MIN_LOCAL_FREQUENCY = 0.01
+# The national threshold of a rarely reported species, as a fraction of its peak frequency.
+MIN_FRACTION_OF_PEAK = 0.1
+
+WINTER_MONTH_INDICES = [10, 11, 0, 1, 2]
 
 Point = tuple[int, int]
+# The highest weekly reporting frequency at each point, as [species, month].
+Frequencies = dict[Point, NDArray[np.float32]]
 
 
 class Bounds(NamedTuple):
@@ -71,6 +77,9 @@ NATIONAL_BOUNDS = (
     Bounds(19, 22, -160, -155),  # Hawaii
 )
 
+# The northernmost land with many winter checklists.
+BORDER_BOUNDS = Bounds(44, 49, -123, -67)
+
 
 def list_points(bounds: Bounds) -> list[Point]:
     """Returns the whole-degree (latitude, longitude) points of `bounds`, edges included."""
@@ -98,8 +107,7 @@ def read_output_indices(labels_path: Path) -> dict[str, list[int]]:
 
 def predict_frequencies(
     model_path: Path, points: set[Point], output_indices: list[list[int]]
-) -> dict[Point, NDArray[np.float32]]:
-    """Returns, for each point, the highest weekly reporting frequency as [species, month]."""
+) -> Frequencies:
     interpreter = Interpreter(str(model_path))
     input_tensor_index = interpreter.get_input_details()[0]["index"]
     output_tensor_index = interpreter.get_output_details()[0]["index"]
@@ -115,6 +123,40 @@ def predict_frequencies(
         monthly = weekly.reshape(MONTH_COUNT, WEEK_COUNT // MONTH_COUNT, -1).max(axis=1)
         frequencies[point] = np.array([monthly[:, group].max(axis=1) for group in output_indices])
     return frequencies
+
+
+def get_highest_frequencies(frequencies: Frequencies, *areas: Bounds) -> NDArray[np.float32]:
+    points = [point for bounds in areas for point in list_points(bounds)]
+    return np.asarray(np.max([frequencies[point] for point in points], axis=0))
+
+
+def cap_northern_winter(frequencies: Frequencies) -> Frequencies:
+    """Limits winter frequencies north of BORDER_BOUNDS to the highest within it.
+
+    The north has few winter checklists, and the model fills the gap with its summer birds.
+    Species that are never regular near the border, such as ptarmigan, are not limited.
+    """
+    border = get_highest_frequencies(frequencies, BORDER_BOUNDS)
+    is_regular = border.max(axis=1, keepdims=True) >= REGULAR_FREQUENCY
+    is_winter = np.isin(np.arange(MONTH_COUNT), WINTER_MONTH_INDICES)
+    limits = np.where(is_regular & is_winter, border, 1)
+    return {
+        point: np.minimum(values, limits) if point[0] > BORDER_BOUNDS.north else values
+        for point, values in frequencies.items()
+    }
+
+
+def compute_local_presence(frequencies: Frequencies, cell: Bounds) -> NDArray[np.bool_]:
+    return get_highest_frequencies(frequencies, cell) >= MIN_LOCAL_FREQUENCY
+
+
+def compute_national_presence(frequencies: Frequencies) -> NDArray[np.bool_]:
+    highest = get_highest_frequencies(frequencies, *NATIONAL_BOUNDS)
+    peaks = highest.max(axis=1, keepdims=True)
+    is_present = highest >= np.minimum(REGULAR_FREQUENCY, MIN_FRACTION_OF_PEAK * peaks)
+    # For a species that stays through January, a gap is nearly always a lack of reports.
+    is_present_in_january = is_present[:, :1]
+    return np.asarray(is_present | is_present_in_january)
 
 
 def encode_months(is_present: NDArray[np.bool_]) -> str:
@@ -157,21 +199,15 @@ def main() -> None:
 
     output_indices = read_output_indices(model_directory / "labels/en_us.txt")
     cells = list_cells()
-    national_points = [point for bounds in NATIONAL_BOUNDS for point in list_points(bounds)]
-    frequencies = predict_frequencies(
-        model_directory / "meta-model.tflite",
-        {*national_points, *(point for cell in cells for point in list_points(cell))},
-        list(output_indices.values()),
+    points = {point for bounds in (*cells, *NATIONAL_BOUNDS) for point in list_points(bounds)}
+    predictions = predict_frequencies(
+        model_directory / "meta-model.tflite", points, list(output_indices.values())
     )
-    peak_frequencies = np.max(list(frequencies.values()), axis=(0, 2))
-
-    def compute_presence(points: list[Point]) -> NDArray[np.bool_]:
-        highest = np.max([frequencies[point] for point in points], axis=0)
-        return np.asarray(highest >= MIN_FRACTION_OF_PEAK * peak_frequencies[:, None])
+    frequencies = cap_northern_winter(predictions)
 
     species_ids = list(output_indices)
-    write_national_months(species_ids, compute_presence(national_points))
-    write_grid(species_ids, {cell: compute_presence(list_points(cell)) for cell in cells})
+    write_national_months(species_ids, compute_national_presence(frequencies))
+    write_grid(species_ids, {cell: compute_local_presence(frequencies, cell) for cell in cells})
     print(f"Wrote {len(cells)} cells to {GRID_PATH}")
 
 

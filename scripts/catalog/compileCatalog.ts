@@ -1,15 +1,17 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 
-import presenceGrid from '../../mobile/src/species/presenceGrid.generated.json';
+import { ROOT_DIRECTORY, SPECIES_LIST_PATH } from '../../model/paths';
 import { HABITAT_GROUPS, type Species } from '../../mobile/src/types/species';
 import { readCsv } from '../lib/readCsv';
 
-export const CATALOG_PATH = 'mobile/src/species/catalog.generated.json';
+export const CATALOG_PATH = path.join(ROOT_DIRECTORY, 'mobile/src/species/catalog.generated.json');
 
-const SPECIES_PATH = 'data/species.csv';
-const NOTES_PATH = 'data/species_notes.csv';
-const MONTHS_PATH = 'data/national_months.csv';
+const GRID_PATH = path.join(ROOT_DIRECTORY, 'mobile/src/species/presenceGrid.generated.json');
+const NOTES_PATH = path.join(ROOT_DIRECTORY, 'data/species_notes.csv');
+const MONTHS_PATH = path.join(ROOT_DIRECTORY, 'data/national_months.csv');
 const VERSION_LENGTH = 8;
 
 const listSchema = z.string().transform((text) => text.split(';').filter(Boolean));
@@ -48,7 +50,7 @@ export function compileCatalog(): { version: string; species: Species[] } {
   const getNotesRow = createRowLookup(NOTES_PATH, notesRowSchema);
   const getMonthsRow = createRowLookup(MONTHS_PATH, monthsRowSchema);
 
-  const species = readCsv(SPECIES_PATH, speciesRowSchema).map((row): Species => {
+  const species = readCsv(SPECIES_LIST_PATH, speciesRowSchema).map((row): Species => {
     const notes = getNotesRow(row.species_id);
     // A BirdNET label is "<scientific name>_<common name>".
     const labelNames = row.birdnet_labels.flatMap((label) => label.split('_'));
@@ -67,6 +69,8 @@ export function compileCatalog(): { version: string; species: Species[] } {
     };
   });
 
+  // Not imported, because the caller may have just rebuilt the grid.
+  const presenceGrid: unknown = JSON.parse(readFileSync(GRID_PATH, 'utf8'));
   const digest = createHash('sha256').update(JSON.stringify([species, presenceGrid]));
   return { version: digest.digest('hex').slice(0, VERSION_LENGTH), species };
 }
