@@ -1,13 +1,20 @@
 import decodeAudio, { type AudioData } from 'audio-decode';
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import type { AudioDecoder } from '../../mobile/src/audio/audioDecoder';
 import { formatError } from './runCommand';
 
+/** A file is decoded whole, in memory. Ten minutes of 96 kHz stereo FP32 take 461 MB. */
+const MAX_FILE_BYTES = 500_000_000;
+
 async function readChannels(fileUri: string): Promise<AudioData> {
   const filePath = fileUri.startsWith('file:') ? fileURLToPath(fileUri) : fileUri;
   try {
+    const { size } = await stat(filePath);
+    if (size > MAX_FILE_BYTES) {
+      throw new Error(`The file has ${size} bytes, and the limit is ${MAX_FILE_BYTES}`);
+    }
     const audio = await decodeAudio(await readFile(filePath));
     if (audio.channelData.length === 0) {
       throw new Error('The file contains no audio samples');

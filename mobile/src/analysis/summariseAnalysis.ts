@@ -11,8 +11,16 @@ export type AnalysisSummary = {
 };
 
 /** Low, because a missed conversation is a privacy fault and a false warning costs little. */
-const MIN_SPEECH_PROBABILITY = 0.01;
-const MIN_REASON_PROBABILITY = 0.1;
+const MIN_SPEECH_PROBABILITY = 0.005;
+/** Speech and machines need more, because wind, rain and bells raise their probabilities too. */
+const MIN_REASON_PROBABILITIES: Record<OtherSound, number> = {
+  frog: 0.1,
+  insect: 0.1,
+  squirrel: 0.1,
+  dog: 0.1,
+  speech: 0.3,
+  machine: 0.3,
+};
 /** -60 dBFS. */
 const MAX_QUIET_RMS_LEVEL = 0.001;
 const MIN_LOUD_CLIPPED_FRACTION = 0.01;
@@ -32,14 +40,15 @@ function findNoMatchReason(windows: WindowProbabilities[]): NoMatchReason | unde
   if (getMaximum(windows, ({ rmsLevel }) => rmsLevel) < MAX_QUIET_RMS_LEVEL) {
     return 'tooQuiet';
   }
-  const likeliestSound = OTHER_SOUNDS.reduce((best, sound) =>
-    getSoundProbability(windows, sound) > getSoundProbability(windows, best) ? sound : best,
-  );
-  if (getSoundProbability(windows, likeliestSound) >= MIN_REASON_PROBABILITY) {
-    return likeliestSound;
+  if (getMaximum(windows, ({ clippedFraction }) => clippedFraction) >= MIN_LOUD_CLIPPED_FRACTION) {
+    return 'tooLoud';
   }
-  const clippedFraction = getMaximum(windows, (window) => window.clippedFraction);
-  return clippedFraction >= MIN_LOUD_CLIPPED_FRACTION ? 'tooLoud' : undefined;
+  const detectedSounds = OTHER_SOUNDS.filter(
+    (sound) => getSoundProbability(windows, sound) >= MIN_REASON_PROBABILITIES[sound],
+  );
+  return detectedSounds.sort(
+    (left, right) => getSoundProbability(windows, right) - getSoundProbability(windows, left),
+  )[0];
 }
 
 export function summariseAnalysis(
