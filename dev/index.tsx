@@ -8,6 +8,7 @@ import { mountPanel } from './src/panel/mountPanel';
 import { loadPreviewConfig } from './src/previewConfig';
 import { createPreviewServices } from './src/services/previewServices';
 import { loadStarterClips } from './src/starterClips';
+import { startSimulatedWatch } from './src/watch/simulatedWatch';
 
 async function main(): Promise<void> {
   if (needsDeviceFrame()) {
@@ -16,8 +17,9 @@ async function main(): Promise<void> {
   }
   const [config, starterClips] = await Promise.all([loadPreviewConfig(), loadStarterClips()]);
   const environment = { config, starterClips, device: createSimulatedDevice() };
-  const services = createPreviewServices(environment);
-  mountPanel({ ...environment, services });
+  const watch = startSimulatedWatch(environment);
+  const services = createPreviewServices(environment, watch.phoneConnection.inbox);
+  mountPanel({ ...environment, services, watch });
   registerRootComponent(() => <App services={services} />);
 }
 

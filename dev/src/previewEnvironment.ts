@@ -2,6 +2,7 @@ import type { Services } from '../../mobile/src/types/services';
 import type { SimulatedDevice } from './device/simulatedDevice';
 import type { PreviewConfig } from './previewConfig';
 import type { StarterClip } from './starterClips';
+import type { SimulatedWatch } from './watch/simulatedWatch';
 
 /** The inputs of the browser stand-ins. */
 export type PreviewEnvironment = {
@@ -11,4 +12,4 @@ export type PreviewEnvironment = {
 };
 
 /** The props of every panel section. */
-export type PanelProps = PreviewEnvironment & { services: Services };
+export type PanelProps = PreviewEnvironment & { services: Services; watch: SimulatedWatch };

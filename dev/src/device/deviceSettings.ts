@@ -10,6 +10,7 @@ const deviceSettingsSchema = z.object({
   audioSource: z.string().catch('microphone'),
   outputRoute: z.enum(['loudspeaker', 'headset', 'bluetooth']).catch('loudspeaker'),
   connectivity: z.enum(['online', 'offline']).catch('online'),
+  watchReachability: z.enum(['reachable', 'unreachable']).catch('reachable'),
   microphonePermission: permissionSchema,
   locationPermission: permissionSchema,
   position: z.enum(['ithaca', 'miami', 'tucson', 'seattle', 'london', 'none']).catch('ithaca'),

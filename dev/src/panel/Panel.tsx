@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from '../../../mobile/src/hooks/useStore';
 import { describeModel } from '../previewConfig';
 import type { PanelProps } from '../previewEnvironment';
+import { WatchSection } from '../watch/WatchSection';
 import { Button, Section } from './controls';
 import { getDeviceFrame } from './deviceFrame';
 import { DisplaySection } from './DisplaySection';
@@ -33,6 +34,7 @@ export function Panel(props: PanelProps): ReactNode {
       <HeadphonesSection {...props} />
       <Section title="Classifier" hint={describeModel(config.model)} />
       <PhoneSection {...props} />
+      <WatchSection {...props} />
       <ServerSection {...props} />
       <DisplaySection {...props} />
     </aside>

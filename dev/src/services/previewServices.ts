@@ -1,5 +1,6 @@
 import appConfig from '../../../mobile/app.json';
 import type { Services } from '../../../mobile/src/types/services';
+import type { WatchInbox } from '../../../mobile/src/watch/watchInbox';
 import type { PreviewEnvironment } from '../previewEnvironment';
 import { createAnalysisServices } from './analysisServices';
 import { createAppLifecycle } from './appLifecycle';
@@ -28,7 +29,10 @@ function doNothing(): Promise<void> {
   return Promise.resolve();
 }
 
-export function createPreviewServices(environment: PreviewEnvironment): Services {
+export function createPreviewServices(
+  environment: PreviewEnvironment,
+  watchInbox: WatchInbox,
+): Services {
   const { device } = environment;
   const fileStorage = createFileStorage(device);
   const audioDecoder = createAudioDecoder(fileStorage);
@@ -54,11 +58,7 @@ export function createPreviewServices(environment: PreviewEnvironment): Services
     referenceLibrary: createReferenceLibrary(environment),
     shareSheet: createShareSheet(device, fileStorage),
     wakeLock: { acquire: doNothing, release: doNothing },
-    watchInbox: {
-      directoryUri: fileStorage.getDocumentUri('watch-inbox'),
-      subscribe: () => () => undefined,
-      acknowledgeFile: () => undefined,
-    },
+    watchInbox,
     createUuid: () => crypto.randomUUID(),
     openSystemSettings: () => Promise.resolve(device.isPanelOpen.setState(true)),
     DateField,
