@@ -9,6 +9,7 @@ import { PREVIEW_ROUTES, type PreviewConfig } from '../src/previewConfig';
 import type { PreviewModel } from './selectModel';
 
 const CLIPS_DIRECTORY = path.resolve(__dirname, '../clips');
+const FONTS_DIRECTORY = path.resolve(__dirname, '../../mobile/assets/fonts');
 const ONNX_RUNTIME_DIRECTORY = path.dirname(createRequire(__filename).resolve('onnxruntime-web'));
 
 /** ONNX Runtime's threads need SharedArrayBuffer, which needs a cross-origin isolated page. */
@@ -31,6 +32,7 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
   const config: PreviewConfig = { model: model.config, referenceSamples, contributionServer };
   const directoriesByRoute = {
     [PREVIEW_ROUTES.clips]: CLIPS_DIRECTORY,
+    [PREVIEW_ROUTES.fonts]: FONTS_DIRECTORY,
     [PREVIEW_ROUTES.model]: model.directory,
     [PREVIEW_ROUTES.onnxRuntime]: ONNX_RUNTIME_DIRECTORY,
     [PREVIEW_ROUTES.reference]: PACK_DIRECTORIES.assetDirectory,

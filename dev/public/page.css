@@ -18,11 +18,14 @@ body:not(.has-device-frame) * {
   scrollbar-width: none;
 }
 
-/* react-native-web ignores the font scale. Every outermost Text has dir="auto"; icons are Text too. */
+/*
+ * react-native-web ignores the font scale, so every outermost Text (dir="auto") is zoomed instead.
+ * Icon glyphs and tab labels do not scale on a phone.
+ */
 [data-text-size='large']
   :is([dir='auto'], input, textarea):not(
     [style*='font-family: material' i],
-    [style*='font-family: ionicons' i],
+    [role='tablist']:has([data-testid^='tab.']) *,
     #preview-controls *
   ) {
   zoom: 1.5;

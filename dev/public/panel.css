@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Asap;
+  src: url('/preview/fonts/Asap-Regular.ttf');
+}
+
+@font-face {
+  font-family: Asap;
+  font-weight: 600;
+  src: url('/preview/fonts/Asap-SemiBold.ttf');
+}
+
 :root {
   --preview-backdrop: #e8d4b8;
   --preview-page: #ffffff;
@@ -28,7 +39,7 @@
   color: var(--preview-text);
   color-scheme: light dark;
   font:
-    14px/1.4 system-ui,
+    14px/1.4 Asap,
     sans-serif;
   overflow-wrap: anywhere;
 
@@ -97,7 +108,7 @@
   background: var(--preview-text);
   color: var(--preview-page);
   font:
-    600 12px/16px system-ui,
+    600 12px/16px Asap,
     sans-serif;
   writing-mode: vertical-rl;
   cursor: pointer;
@@ -119,6 +130,12 @@
   gap: 8px;
 }
 
+.panel-grid {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 6px;
+}
+
 .panel-field {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
@@ -130,6 +147,7 @@
 .panel-field select {
   display: inline-flex;
   align-items: center;
+  justify-content: center;
   box-sizing: border-box;
   min-height: 36px;
   padding: 4px 10px;

@@ -5,6 +5,7 @@ import type { ReferenceSample } from '../../mobile/src/types/species';
 export const PREVIEW_ROUTES = {
   clips: '/preview/clips',
   config: '/preview/config.json',
+  fonts: '/preview/fonts',
   model: '/preview/model',
   onnxRuntime: '/preview/onnxruntime',
   reference: '/preview/reference',

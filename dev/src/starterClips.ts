@@ -10,7 +10,7 @@ export function loadStarterClips(): Promise<StarterClip[]> {
     clips.map(async (clip) => ({
       ...clip,
       fileUri: await preloadAsset(`${PREVIEW_ROUTES.clips}/${clip.file}`),
-      label: clip.speciesIds.map((speciesId) => getSpecies(speciesId).commonName).join(' and '),
+      label: clip.speciesIds.map((speciesId) => getSpecies(speciesId).commonName).join(', '),
     })),
   );
 }

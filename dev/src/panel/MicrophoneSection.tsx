@@ -43,7 +43,7 @@ export function MicrophoneSection({ device, starterClips }: PanelProps): ReactNo
       title="What the microphone hears"
       hint="No bird nearby? Pick a demo bird, then record in the app for about 10 seconds. It plays straight into the microphone, so you won't hear it yet."
     >
-      <div className="panel-row">
+      <div className="panel-grid">
         {sources.map(({ audioSource, label }) => (
           <Button
             key={audioSource}
