@@ -1,6 +1,4 @@
-import { setUpTests } from 'react-native-reanimated';
-
-setUpTests();
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 
 jest.mock(
   'react-native-safe-area-context',

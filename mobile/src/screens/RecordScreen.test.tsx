@@ -1,0 +1,108 @@
+import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createFakeServices } from '../../test/fakeServices';
+import { advanceTime, pressButton, pressTestId, recordFor, renderApp } from '../../test/renderApp';
+import * as captureOutcomes from '../hooks/useCaptureOutcomes';
+
+it('Acceptance check 1: a 10 s offline recording gives ranked matches and a Library row', async () => {
+  await renderApp();
+  await recordFor(10);
+  const matchIds = screen.getAllByTestId(/^match\./).map(({ props }) => props.testID);
+  expect(matchIds).toEqual(['match.norcar', 'match.amerob']);
+
+  await pressButton('Back');
+  await pressTestId('tab.library');
+  expect(screen.getByTestId('recording.card')).toHaveTextContent(/Northern Cardinal.*0:10/);
+});
+
+it('Acceptance check 2: a 2 s recording is discarded with a toast', async () => {
+  await renderApp();
+  await recordFor(2);
+  expect(screen.getByTestId('toast')).toHaveTextContent('Recording too short');
+
+  await pressTestId('tab.library');
+  expect(screen.getByText('No recordings yet')).toBeOnTheScreen();
+});
+
+it('Acceptance check 3: capture stops at 30 s and Results opens', async () => {
+  await renderApp();
+  await pressButton('Start or stop recording');
+  await advanceTime(31_000);
+  expect(within(screen.getByTestId('results.screen')).getByText('0:30')).toBeOnTheScreen();
+});
+
+it('Acceptance check 4: silence gives "No confident match" with tips', async () => {
+  const { classifier } = await renderApp();
+  classifier.species = { norcar: 0 };
+  await recordFor(10);
+  expect(screen.getByText('No confident match')).toBeOnTheScreen();
+  expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
+});
+
+it('shows the elapsed time', async () => {
+  await renderApp();
+  await pressButton('Start or stop recording');
+  await advanceTime(7000);
+  expect(screen.getByTestId('record.timer')).toHaveTextContent('0:07');
+});
+
+it('does not render again for level and timer updates', async () => {
+  await renderApp();
+  await pressButton('Start or stop recording');
+  const screenHook = jest.spyOn(captureOutcomes, 'useCaptureOutcomes');
+  await advanceTime(5000);
+  expect(screenHook).not.toHaveBeenCalled();
+});
+
+it('announces nothing to a screen reader during capture', async () => {
+  await renderApp();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await pressButton('Start or stop recording');
+  await advanceTime(10_000);
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(screen.getByTestId('record.button')).toHaveAccessibleName('Start or stop recording');
+});
+
+it('shows an error when the save fails', async () => {
+  const { fileStorage } = await renderApp();
+  jest.spyOn(fileStorage, 'moveFile').mockRejectedValue(new Error('Disk full'));
+  await recordFor(5);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/couldn't save that recording/);
+});
+
+it('warns before recording when less than 200 MB is free', async () => {
+  const services = createFakeServices();
+  services.disk.availableBytes = 199_000_000;
+  await renderApp(services);
+  expect(screen.getByText('Storage is almost full')).toBeOnTheScreen();
+});
+
+describe('when the microphone is denied at first use', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = createFakeServices();
+    Object.assign(services.microphonePermission, {
+      status: 'undetermined',
+      promptAnswer: 'denied',
+    });
+    await renderApp(services);
+    await pressButton('Start or stop recording');
+  });
+
+  it('removes the record button', () => {
+    expect(screen.queryByTestId('record.button')).toBeNull();
+  });
+
+  it('offers the system settings', async () => {
+    await pressButton('Open settings');
+    expect(services.device.hasOpenedSystemSettings).toBe(true);
+  });
+
+  it('restores the record button when the user returns with permission', async () => {
+    services.microphonePermission.status = 'granted';
+    await advanceTime(0, () => services.appLifecycle.setVisibility('foreground'));
+    expect(screen.getByTestId('record.button')).toBeOnTheScreen();
+  });
+});
