@@ -4,10 +4,7 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
 import { PALETTE } from '../../mobile/src/components/illustrations/palette';
-import {
-  getWrenLayers,
-  type WrenLayer,
-} from '../../mobile/src/components/illustrations/wrenLayers';
+import { getWrenLayers } from '../../mobile/src/components/illustrations/wrenLayers';
 
 const CANVAS_SIZE_PX = 1024;
 const FAVICON_SIZE_PX = 96;
@@ -15,18 +12,20 @@ const BACKGROUND_COLOR = '#d4b88a';
 /** Keeps the logo inside Android's safe zone, a centred circle 66/108 of the canvas wide. */
 const ADAPTIVE_SCALE = 2.7;
 
-const LOGO_LAYERS: WrenLayer[] = getWrenLayers({ eye: 'open', bill: 'open', wing: 'folded' });
+/** Moves the character's centre to the origin. */
+const LOGO_TRANSFORM = 'translate(-102 -100)';
+const LOGO_LAYERS = getWrenLayers({ eye: 'open', bill: 'open', wing: 'folded' });
 
 function drawLogo(mapColor: (color: string) => string = (color) => color): string {
   const paths = LOGO_LAYERS.map(
     ({ d, fill, stroke = 'none', strokeWidth = 0 }) =>
       `<path d="${d}" fill="${mapColor(fill)}" stroke="${mapColor(stroke)}" stroke-width="${strokeWidth}"/>`,
   );
-  return `<g transform="translate(-102 -98)" stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</g>`;
+  return `<g transform="${LOGO_TRANSFORM}" stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</g>`;
 }
 
-function drawDisc(radius: number): string {
-  return `<circle r="${radius}" fill="${PALETTE.sun}"/>`;
+function drawDisc(radius: number, color: string): string {
+  return `<circle r="${radius}" fill="${color}"/>`;
 }
 
 /** Android tints a themed icon by its alpha channel alone, so the outlines become gaps. */
@@ -38,7 +37,7 @@ function drawMonochromeLogo(): string {
     }
     return color === PALETTE.outline || color === PALETTE.bark ? 'black' : 'white';
   });
-  const legsPath = `<path transform="translate(-102 -98)" d="${legs.d}" stroke="white" stroke-width="6" stroke-linecap="round"/>`;
+  const legsPath = `<path transform="${LOGO_TRANSFORM}" d="${legs.d}" stroke="white" stroke-width="6" stroke-linecap="round"/>`;
   return `<mask id="logo">${stencil}${legsPath}</mask><circle r="150" mask="url(#logo)"/>`;
 }
 
@@ -55,10 +54,11 @@ function renderCanvas(content: string, scale: number): Sharp {
 /** Writes the launcher icons, the splash image and the favicon. */
 export async function writeAppArtwork(outputDirectory: string): Promise<void> {
   // The disc keeps the dark outline visible on a dark splash screen or browser tab.
-  const badge = drawDisc(124) + drawLogo();
+  const badge = drawDisc(124, PALETTE.sun) + drawLogo();
+  const launcherLogo = drawDisc(100, PALETTE.cream) + drawLogo();
   const images: Record<string, Sharp> = {
-    'icon.png': renderCanvas(drawLogo(), 4.2).flatten({ background: BACKGROUND_COLOR }),
-    'adaptive-icon.png': renderCanvas(drawLogo(), ADAPTIVE_SCALE),
+    'icon.png': renderCanvas(launcherLogo, 4.2).flatten({ background: BACKGROUND_COLOR }),
+    'adaptive-icon.png': renderCanvas(launcherLogo, ADAPTIVE_SCALE),
     'adaptive-icon-monochrome.png': renderCanvas(drawMonochromeLogo(), ADAPTIVE_SCALE),
     'splash-icon.png': renderCanvas(badge, 4),
     'favicon.png': renderCanvas(badge, 4.1).resize(FAVICON_SIZE_PX),

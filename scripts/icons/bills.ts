@@ -7,14 +7,14 @@ export const BILLS = {
   cone: { outline: 'M0 -5 Q6 -3.8 10 0.8 Q5 4.4 0 5 L-2.4 1Z', gape: 'M-2.4 1.4 L1 0.2 L10 0.8' },
   stout: { outline: 'M0 -5 C5 -5.4 9 -4.4 10 2.4 Q6 4.6 0 5 L-1.2 1Z', gape: 'M-1.2 1 Q6 0 10 2' },
   hooked: {
-    outline: 'M0 -5 C7 -6 11.6 -2 9.8 7 Q8.8 3.4 7 3 Q4 5 0 4.6 L-3 2Z',
-    gape: 'M-3 2 Q3 0.6 7 3',
+    outline: 'M0 -5 C6 -5.6 10.8 -2.6 9.8 5.4 Q8.8 2.8 7.4 2.4 Q4 4.4 0 4.6 L-3 2Z',
+    gape: 'M-3 2 Q3 0.6 7.4 2.4',
   },
   crossed: {
     outline: 'M0 -5 Q9 -5 10 4 L7.6 1.8 Q4 5.4 0 5 L-2 1Z M6 0 L10 -2.6 L7.6 1.8Z',
     gape: 'M-2 1 Q4 -1 7.6 1.8',
   },
-  decurved: { outline: 'M0 -5 Q6 -5.6 10 9 Q5.4 2.4 0 5 L-0.8 0Z', gape: 'M-0.8 0 Q5.6 -1.6 10 9' },
+  decurved: { outline: 'M0 -5 Q6 -5 10 6 Q5.4 2.6 0 5 L-0.8 0Z', gape: 'M-0.8 0 Q5.6 -1 10 6' },
   sickle: {
     outline: 'M0 -5 Q7 -6 10 26 L9.7 27 Q6 2 0 5 L-0.4 0Z',
     gape: 'M-0.4 0 Q6.5 -2 9.8 26',

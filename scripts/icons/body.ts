@@ -9,7 +9,7 @@ import {
 } from './geometry';
 import type { WingKind } from './wings';
 
-export type HeadKind = 'round' | 'slender' | 'frontal' | 'flying';
+export type HeadKind = 'round' | 'flat' | 'slender' | 'frontal' | 'flying';
 
 /** Joins the dorsal and ventral edges at `position`, the x axis of bodyMarks.ts. */
 export type CrossSection = [
@@ -47,6 +47,7 @@ export type BodyLayout = {
 // prettier-ignore
 const HEAD_PROFILES: Record<HeadKind, Point[]> = {
   round: [[8.6, 8], [9.4, 4], [9.8, -2.5], [6, -7.8], [-1, -9.7], [-7.6, -6.6], [-10.8, 0.5]],
+  flat: [[8.6, 8], [9.4, 4], [10, -2.6], [6.4, -6.8], [-1, -8.5], [-7.8, -6.2], [-10.8, 0.5]],
   slender: [[3.5, 8.5], [9.6, 4.4], [10.2, -2.5], [6, -7.4], [-1, -9], [-7.6, -5.6], [-10, 3]],
   frontal: [[9.5, 5], [10.1, 0.5], [8.8, -5], [3.5, -8.4], [-3.5, -8.4], [-8.8, -5], [-10.2, 1]],
   flying: [[-4, 9.2], [4, 8], [9.6, 3.6], [9.8, -2.5], [5, -7.8], [-1, -9.3], [-6, -9.2]],
@@ -54,6 +55,7 @@ const HEAD_PROFILES: Record<HeadKind, Point[]> = {
 
 const BILL_BASES: Record<HeadKind, Point> = {
   round: [9, 0.6],
+  flat: [9, 0.6],
   slender: [9.6, 0.8],
   frontal: [1, 0.8],
   flying: [9, 0.6],

@@ -33,8 +33,10 @@ export const BODY_REGIONS = {
 };
 
 export const BODY_MARKS: Record<string, Mark> = {
-  // Joins the head mark of the same name to the breast.
-  throat: createPatch(createRectangle(0.7, 2, 0.42, 1)),
+  // These two join the head marks of the same names to the breast.
+  throat: createPatch(createSampledLine([0.6, 1], [0.6, 0.62], [2, 0.42], [2, 1], [0.6, 1])),
+  bib: createPatch(createEllipse(1.3, 1, 1, 0.38)),
+
   neck: createPatch(createRectangle(0.6, 2, 0, 1)),
   lowerNeck: createPatch(createRectangle(1, 2.05, 0, 1)),
   foreneck: createPatch(createRectangle(0.2, 2.05, 0.35, 1)),
@@ -42,7 +44,7 @@ export const BODY_MARKS: Record<string, Mark> = {
   collar: createBars([1.8, 1.8, 0, 1], 1, 2.6),
   halfCollar: createBars([0.9, 0.9, 0, 0.45], 1, 2.2),
   neckSide: createPatch(createEllipse(1.3, 0.42, 1.2, 0.15)),
-  neckSheen: createWash(createRectangle(0.8, 1.9, 0.1, 0.8)),
+  neckSheen: createWash(createEllipse(1.3, 0.42, 0.75, 0.4)),
   neckStripe: createPatch(createEllipse(2, 0.6, 1.7, 0.45)),
   neckLine: createPatch(createRectangle(0, 2.6, 0.76, 1)),
   neckStreaks: createPattern(STREAK, [0.4, 1.8, 0.2, 0.8], 4, 4, 0.8),
@@ -56,8 +58,10 @@ export const BODY_MARKS: Record<string, Mark> = {
   breastBand: createPatch(createRectangle(1.95, 2.5, 0.2, 1)),
   lowerBand: createBars([2.55, 2.55, 0.4, 1], 1, 3),
   breastCrescent: createPatch(createEllipse(2.1, 1, 0.5, 0.36)),
-  breastPatch: createPatch('M1.9 0.58 L1.9 0.8 L1.9 1.1 L2.6 1.2 L3.4 1 L2.7 0.82Z'),
-  breastChevron: createLine(createSampledLine([1.7, 0.52], [2.4, 0.74], [2.65, 1]), 4),
+  breastPatch: createPatch(
+    createSampledLine([1.9, 1], [1.9, 0.56], [2.6, 0.72], [3.4, 1], [1.9, 1]),
+  ),
+  breastChevron: createLine(createSampledLine([1.55, 0.56], [2.15, 0.72], [2.45, 1]), 4.6),
   breastSpot: createSpots([2.7, 2.7, 0.88, 0.88], 1, 1, 5),
   frontStripe: createWash(createRectangle(0.5, 4.2, 0.85, 1.1)),
   shoulderSpot: createBars([1.95, 1.95, 0.35, 0.7], 1, 2.6),
@@ -78,7 +82,7 @@ export const BODY_MARKS: Record<string, Mark> = {
   flank: createWash(createRectangle(2.9, 5.2, 0.45, 0.83)),
   vest: createWash(createRectangle(2, 4.8, 0.42, 0.87)),
   sidePatch: createPatch(createEllipse(3.9, 0.62, 1.35, 0.24)),
-  sideWash: createPatch(createEllipse(2.75, 0.7, 0.45, 0.16)),
+  breastSide: createPatch(createEllipse(2.75, 0.7, 0.45, 0.16)),
   sideBar: createBars([3.05, 3.05, 0.2, 0.9], 1, 2.4),
   flankStreaks: createPattern(STREAK, [3.1, 4.8, 0.62, 0.82], 5, 3, 1.3),
   flankBars: createBars([3.2, 4.9, 0.45, 0.85], 7, 1.4),

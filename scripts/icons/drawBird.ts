@@ -33,7 +33,7 @@ const PUPIL_COLOR = '#15110d';
 const PERCH_COLOR = '#b39268';
 const WATER_COLOR = '#9cc5d3';
 const WATER_PATH =
-  'M6 70 q5.5 -3 11 0 t11 0 t11 0 t11 0 t11 0 t11 0 t11 0 t11 0 C98 70 96 79 82 79 H18 C4 79 1 73 6 70Z';
+  'M8 70 q6 -3 12 0 t12 0 t12 0 t12 0 t12 0 t12 0 t12 0 C97 73 95 79 82 79 H18 C5 79 3 73 8 70Z';
 const PROFILE_EYES: Point[] = [[3.6, -2]];
 const FRONTAL_EYES: Point[] = [
   [-2.6, -0.6],

@@ -50,7 +50,8 @@ export function drawPart({ id, outline, color, layers, outlineWidth }: Part): st
   return [
     // The fills cover the inner half of each stroke, which merges the paths into one silhouette.
     ...silhouettePaths.map((path) => drawStroke(path, OUTLINE_COLOR, 2 * outlineWidth)),
-    `<clipPath id="${id}">${silhouettePaths.map((path) => `<path d="${path}"/>`).join('')}</clipPath>`,
-    `<g clip-path="url(#${id})">${drawFill(outline, color)}${layers.map(drawLayer).join('')}</g>`,
+    // A clipPath would leave holes where paths of opposite winding overlap.
+    `<mask id="${id}">${silhouettePaths.map((path) => drawFill(path, 'white')).join('')}</mask>`,
+    `<g mask="url(#${id})">${drawFill(outline, color)}${layers.map(drawLayer).join('')}</g>`,
   ].join('');
 }

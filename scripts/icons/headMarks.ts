@@ -17,7 +17,7 @@ const THIN_MASK_PATH = 'M12 -4 Q4 -5 -5 -5 Q0 1.2 6 0.8 L12 1Z';
 const CROWN_MARKS: Record<string, Mark> = {
   crown: createPatch('M13 -3 Q5 -6.4 -1 -5.6 Q-8 -4.5 -12 2 L-14 -13 L13 -13Z'),
   skullcap: createPatch('M13 -1 Q4 -2.4 -2 -2.6 Q-8 -2.4 -13 0 L-13 -13 L13 -13Z'),
-  cap: createPatch('M13 0 Q4 1 -2 0.2 Q-8 0.4 -15 8 L-15 -13 L13 -13Z'),
+  cap: createPatch('M13 0 Q4 1 -2 0.2 Q-8 0.4 -13.6 4.4 L-15 -13 L13 -13Z'),
   rearCap: createPatch('M0 -12 Q2 -3 -3 0 Q-8 4 -14 6 L-14 -12Z'),
   forecrown: createPatch('M13 0 L8 -1 Q6 -4.5 2 -4.8 Q-2 -6 -3 -12 L13 -12Z'),
   forehead: createWash(createEllipse(9, -5, 5, 6)),
@@ -38,6 +38,7 @@ const EYE_MARKS: Record<string, Mark> = {
     'M10 -3.6 Q4 -7.2 -2 -6.2 Q-7.5 -5 -10.5 -0.6 Q-4 -3.6 2 -3.4 Q6 -3.6 10 -2Z',
   ),
   browLine: createLine('M8 -4.6 Q0 -7 -7.5 -3.4', 1.2),
+  browRidge: createLine('M0.4 -4.6 Q4 -4.4 7 -2.6', 1),
   rearBrow: createLine('M2.6 -4.6 Q-3 -5 -8 -1.4', 1.7),
   eyeline: createPatch('M11 -1.6 L3.6 -3.1 Q-4 -3.6 -11 0.2 Q-3 -0.8 3.6 -0.9 L11 0.4Z'),
   thinEyeline: createLine('M11 -0.8 L3.6 -2 Q-1 -2.6 -5.5 -2', 1.2),
@@ -77,6 +78,7 @@ const FACE_MARKS: Record<string, Mark> = {
   muzzle: createPatch('M12 -5.4 Q6 -5.4 2 -4 Q0 -1 2.6 2.4 Q3.6 8 9 11 L14 9Z'),
   shield: createPatch(createEllipse(10.4, -3, 3, 4)),
   moustache: createLine('M10 0.6 Q3 2 -5 6', 1.8),
+  faceStripe: createLine('M10 0.2 Q1 1 -2.6 4 Q-5 10 4 19', 2.6),
   malar: createPatch('M9 2.4 Q3 3.4 -1.4 7 Q-0.6 9.6 1.8 9 Q4.6 4.8 9 3.4Z'),
   whisker: createPatch('M9 2 Q2 5.4 -4 5.6 L-12 4 L-12 8 L-3 8.6 Q4 7 9 3Z'),
   sideburn: createPatch('M1.2 -2 L6 -2 Q6 4 2.6 8 Q-0.8 5 1.2 -2Z'),
@@ -86,9 +88,9 @@ const FACE_MARKS: Record<string, Mark> = {
 };
 
 const THROAT_MARKS: Record<string, Mark> = {
-  throat: createPatch('M14 1.6 L8 2 Q1 3 -3.6 8.4 Q-3 13 4 14 L14 13Z'),
+  throat: createPatch('M14 1.6 L8 2 C2 2.6 -2.6 6 -5.6 13 L4 14 L14 13Z'),
   chin: createPatch('M14 2 L8 2.4 Q4 3.6 1.4 7 Q4 10.6 14 10Z'),
-  bib: createPatch('M14 2 L8.4 2.4 Q4 5 -2 10 Q3 14 14 14Z'),
+  bib: createPatch('M14 2 L8.4 2.4 Q3 4.6 -1 10 Q1 14 14 14Z'),
   gorget: createPatch('M14 1 L7 1 Q0 0.6 -3.6 8 Q1 12.6 14 12.6Z'),
   throatStreaks: createLine('M7 3.6 L2.6 7.6 M8 4.8 L5.2 9.4 M9.2 5.6 L7.8 10', 0.8),
 };
@@ -107,7 +109,7 @@ const OWL_MARKS: Record<string, Mark> = {
 };
 
 const APPENDAGE_MARKS: Record<string, Mark> = {
-  peak: createAppendage('M6 -7.6 Q0 -11.6 -6.6 -11.6 Q-9.6 -7 -10.4 -2 Q-2 -6.6 6 -7.6Z'),
+  peak: createAppendage('M7 -6.8 Q2 -11.4 -4.6 -11.4 Q-9 -10.4 -10.5 -1 Q-2 -6.6 7 -6.8Z'),
   crest: createAppendage(
     'M8 -5.8 Q3 -13 -11.4 -16 L-9.4 -12 L-12 -11.4 Q-8.6 -8 -10 -3 Q-2 -7 8 -5.8Z',
   ),
@@ -133,7 +135,7 @@ const APPENDAGE_MARKS: Record<string, Mark> = {
   horns: createAppendage('M8 -6.2 Q2 -8.4 -4.6 -13.6 Q-2 -6 6.4 -4.6Z'),
   knob: createAppendage(createEllipse(11.4, -3.6, 3.2, 2.8)),
   wattle: createAppendage('M9 3 Q12 18 5.6 20 Q0 16 3 6Z'),
-  hackles: createAppendage('M9.6 4 L11.6 9.6 L9.8 9.2 L11.2 13.4 L9 12.6 L9.6 17 L3 10Z'),
+  hackles: createAppendage('M9.2 4 L10.8 9.4 L9.6 9 L10.6 13 L9 12.4 L9.4 16.6 L3 10Z'),
   throatSac: createAppendage(createEllipse(2, 10, 9, 7.5)),
 };
 

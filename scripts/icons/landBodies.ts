@@ -1,6 +1,20 @@
 import type { Body } from './body';
 import { createPerchedStance, createStandingStance } from './stances';
 
+const OWL: Body = {
+  head: { kind: 'frontal', centre: [56, 26], radius: 19 },
+  sections: [
+    [1, 36.5, 36, 74, 40],
+    [2, 35, 42, 75, 45],
+    [3, 31, 54, 76, 60],
+    [4, 29, 66, 70, 76],
+    [5, 28, 77, 56, 85],
+    [6, 27, 86, 38, 88],
+  ],
+  wings: [{ kind: 'folded', shoulder: [45, 45], tip: [27, 88], width: 24 }],
+  tailDegrees: 118,
+};
+
 /** Postures of land birds other than songbirds. */
 export const LAND_BODIES = {
   woodpecker: {
@@ -74,7 +88,7 @@ export const LAND_BODIES = {
     ...createStandingStance([50, 61], 82),
   },
   nightjar: {
-    head: { kind: 'round', centre: [70, 46], radius: 12.5, degrees: 14 },
+    head: { kind: 'flat', centre: [70, 46], radius: 12.5, degrees: 14 },
     sections: [
       [1, 54, 44.5, 77.5, 61],
       [2, 50, 45, 75, 64],
@@ -104,25 +118,13 @@ export const LAND_BODIES = {
     tailDegrees: 180,
     rotationDegrees: -20,
   },
-  owl: {
-    head: { kind: 'frontal', centre: [56, 26], radius: 19 },
-    sections: [
-      [1, 36.5, 36, 74, 40],
-      [2, 35, 42, 75, 45],
-      [3, 31, 54, 76, 60],
-      [4, 29, 66, 70, 76],
-      [5, 28, 77, 56, 85],
-      [6, 27, 86, 38, 88],
-    ],
-    wings: [{ kind: 'folded', shoulder: [45, 45], tip: [27, 88], width: 24 }],
-    tailDegrees: 118,
-    ...createPerchedStance([51, 83], 89, 3),
-  },
+  owl: { ...OWL, ...createPerchedStance([51, 83], 89, 3) },
+  standingOwl: { ...OWL, ...createStandingStance([51, 82], 104, 2.6) },
   hawk: {
-    head: { kind: 'round', centre: [62, 17], radius: 11 },
+    head: { kind: 'flat', centre: [62, 17], radius: 11.5 },
     sections: [
-      [1, 48.5, 23, 73, 30],
-      [2, 45, 29, 75.5, 35],
+      [1, 47.5, 23.5, 73.5, 30.5],
+      [2, 44, 29, 75.5, 35],
       [3, 38, 39, 76.5, 51],
       [4, 33, 52, 68, 68],
       [5, 31, 65, 53, 78],

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import { ROOT_DIRECTORY } from '../../model/paths';
 
 export const PLUMAGE_PATH = path.join(ROOT_DIRECTORY, 'data/plumage.csv');
 export const SPECIES_ICON_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile/assets/species');

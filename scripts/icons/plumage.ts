@@ -1,75 +1,71 @@
-import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
 
+import { readCsv } from '../lib/readCsv';
 import { BILL_MARKS } from './bills';
 import { BODY_MARKS } from './bodyMarks';
 import { COLORS } from './colors';
 import { HEAD_MARKS } from './headMarks';
-import { SHAPES, type Shape } from './shapes';
+import { SHAPES } from './shapes';
 import { TAIL_MARKS } from './tails';
 import { WING_MARKS } from './wings';
 
-type ColorColumn = 'head' | 'back' | 'breast' | 'belly' | 'wing' | 'tail' | 'bill' | 'legs';
-type PlumageRow = Record<'species_id' | 'shape' | ColorColumn | 'marks', string>;
-
-export type FieldMark = { name: string; color: string };
-
-/** Colours are hex strings. `marks` is in painting order. */
-export type Plumage = {
-  speciesId: string;
-  shape: Shape;
-  colors: Record<ColorColumn, string>;
-  marks: FieldMark[];
-};
-
-const MARK_NAMES = new Set([
+const MARK_NAMES = [
   'eye',
   'feet',
   ...Object.keys({ ...HEAD_MARKS, ...BODY_MARKS, ...WING_MARKS, ...TAIL_MARKS, ...BILL_MARKS }),
-]);
+];
 
-function parsePlumageRow(row: PlumageRow): Plumage {
-  function resolveColor(colorName: string, fieldName: string): string {
-    if (!Object.hasOwn(COLORS, colorName)) {
-      throw new Error(`Species ${row.species_id}: unknown colour "${colorName}" for ${fieldName}`);
-    }
-    return COLORS[colorName];
-  }
-
-  function parseMark(token: string): FieldMark {
-    const [name, colorName = ''] = token.split(':');
-    if (!MARK_NAMES.has(name)) {
-      throw new Error(`Species ${row.species_id}: unknown mark "${name}"`);
-    }
-    return { name, color: resolveColor(colorName, name) };
-  }
-
-  if (!Object.hasOwn(SHAPES, row.shape)) {
-    throw new Error(`Species ${row.species_id}: unknown shape "${row.shape}"`);
-  }
-  return {
-    speciesId: row.species_id,
-    shape: SHAPES[row.shape],
-    colors: {
-      head: resolveColor(row.head, 'head'),
-      back: resolveColor(row.back, 'back'),
-      breast: resolveColor(row.breast, 'breast'),
-      belly: resolveColor(row.belly, 'belly'),
-      wing: resolveColor(row.wing, 'wing'),
-      tail: resolveColor(row.tail, 'tail'),
-      bill: resolveColor(row.bill, 'bill'),
-      legs: resolveColor(row.legs, 'legs'),
-    },
-    marks: row.marks.split(' ').filter(Boolean).map(parseMark),
-  };
+function createNameSchema(category: string, names: string[]): z.ZodType<string, string> {
+  return z.enum(names, { error: ({ input }) => `Unknown ${category} "${String(input)}"` });
 }
 
-/** Parses the text of data/plumage.csv. Throws on an unknown shape, mark or colour name. */
-export function parsePlumages(csvText: string): Plumage[] {
-  const rows = parse<PlumageRow>(csvText, {
-    columns: true,
-    bom: true,
-    trim: true,
-    skip_empty_lines: true,
-  });
-  return rows.map(parsePlumageRow);
+const colorSchema = createNameSchema('colour', Object.keys(COLORS)).transform(
+  (name) => COLORS[name],
+);
+
+const fieldMarkSchema = z.object({
+  name: createNameSchema('mark', MARK_NAMES),
+  color: colorSchema,
+});
+
+/** Splits a list such as "cap:black flank:buff". */
+function splitMarks(text: string): z.input<typeof fieldMarkSchema>[] {
+  return text
+    .split(' ')
+    .filter(Boolean)
+    .map((token) => {
+      const [name, color = ''] = token.split(':');
+      return { name, color };
+    });
+}
+
+const plumageSchema = z
+  .object({
+    species_id: z.string().regex(/^[a-z][a-z0-9]*$/),
+    shape: createNameSchema('shape', Object.keys(SHAPES)).transform((name) => SHAPES[name]),
+    head: colorSchema,
+    back: colorSchema,
+    breast: colorSchema,
+    belly: colorSchema,
+    wing: colorSchema,
+    tail: colorSchema,
+    bill: colorSchema,
+    legs: colorSchema,
+    marks: z.string().transform(splitMarks).pipe(z.array(fieldMarkSchema)),
+  })
+  .transform(({ species_id: speciesId, shape, marks, ...colors }) => ({
+    speciesId,
+    shape,
+    marks,
+    colors,
+  }));
+
+export type FieldMark = z.output<typeof fieldMarkSchema>;
+
+/** Colours are hex strings. `marks` is in painting order. */
+export type Plumage = z.output<typeof plumageSchema>;
+
+/** Throws, naming the row and column, on an unknown shape, mark or colour name. */
+export function readPlumages(filePath: string): Plumage[] {
+  return readCsv(filePath, plumageSchema);
 }

@@ -37,7 +37,7 @@ export const SHAPES: Record<string, Shape> = {
   grebe: { body: BODIES.grebe, bill: ['pointed', 17, 4.6], tail: ['pointed', 6, 8] },
   loon: { body: BODIES.loon, bill: ['pointed', 16, 5.6], tail: ['pointed', 7, 8] },
   pelican: { body: BODIES.pelican, bill: ['pouch', 42, 13], tail: ['pointed', 10, 11] },
-  cormorant: { body: BODIES.cormorant, bill: ['stout', 18, 6], tail: ['rounded', 20, 12] },
+  cormorant: { body: BODIES.cormorant, bill: ['hooked', 18, 5.6], tail: ['rounded', 20, 12] },
   anhinga: { body: BODIES.cormorant, bill: ['pointed', 22, 4.6], tail: ['rounded', 30, 14] },
 
   // Game birds
@@ -72,6 +72,7 @@ export const SHAPES: Record<string, Shape> = {
   stork: { body: BODIES.crane, bill: ['decurved', 32, 8.5], tail: ['rounded', 10, 10] },
   crane: { body: BODIES.crane, bill: ['pointed', 21, 5.4], tail: ['rounded', 13, 15] },
   heron: { body: BODIES.heron, bill: ['pointed', 27, 6.4], tail: ['rounded', 10, 9] },
+  cattleEgret: { body: BODIES.ibis, bill: ['pointed', 16, 6.4], tail: ['rounded', 10, 10] },
   nightHeron: { body: BODIES.nightHeron, bill: ['pointed', 18, 6], tail: ['rounded', 9, 9] },
   bittern: { body: BODIES.bittern, bill: ['pointed', 20, 5.6], tail: ['rounded', 9, 9] },
 
@@ -110,13 +111,14 @@ export const SHAPES: Record<string, Shape> = {
   // Raptors and owls
   vulture: { body: BODIES.vulture, bill: ['hooked', 11, 7.5], tail: ['rounded', 22, 14] },
   blackVulture: { body: BODIES.vulture, bill: ['hooked', 13, 6.5], tail: ['square', 15, 14] },
-  hawk: { body: BODIES.hawk, bill: ['hooked', 6.5, 7], tail: ['rounded', 23, 17] },
-  eagle: { body: BODIES.hawk, bill: ['hooked', 10, 8.5], tail: ['rounded', 22, 17] },
-  accipiter: { body: BODIES.hawk, bill: ['hooked', 5.5, 6.4], tail: ['rounded', 32, 13] },
-  sharpShinned: { body: BODIES.hawk, bill: ['hooked', 5, 6], tail: ['square', 30, 12] },
-  falcon: { body: BODIES.flycatcher, bill: ['hooked', 4.8, 6], tail: ['rounded', 29, 12] },
+  hawk: { body: BODIES.hawk, bill: ['hooked', 7.4, 6.4], tail: ['rounded', 23, 17] },
+  eagle: { body: BODIES.hawk, bill: ['hooked', 10.5, 7.6], tail: ['rounded', 22, 17] },
+  accipiter: { body: BODIES.hawk, bill: ['hooked', 6.4, 5.8], tail: ['rounded', 32, 13] },
+  sharpShinned: { body: BODIES.hawk, bill: ['hooked', 5.8, 5.4], tail: ['square', 30, 12] },
+  falcon: { body: BODIES.flycatcher, bill: ['hooked', 5.2, 5], tail: ['rounded', 29, 12] },
   owl: { body: BODIES.owl, bill: ['pointed', 4.2, 2.4], tail: ['rounded', 14, 15] },
   smallOwl: { body: BODIES.owl, bill: ['pointed', 3.4, 2], tail: ['rounded', 9, 13] },
+  burrowingOwl: { body: BODIES.standingOwl, bill: ['pointed', 3.4, 2], tail: ['rounded', 9, 13] },
   pygmyOwl: { body: BODIES.owl, bill: ['pointed', 3.4, 2.2], tail: ['rounded', 21, 11] },
   hawkOwl: { body: BODIES.owl, bill: ['pointed', 3.6, 2.2], tail: ['pointed', 28, 13] },
 
@@ -130,7 +132,7 @@ export const SHAPES: Record<string, Shape> = {
     tail: ['pointed', 22, 10],
   },
   largeWoodpecker: { body: BODIES.woodpecker, bill: ['pointed', 15, 5], tail: ['pointed', 25, 10] },
-  flicker: { body: BODIES.woodpecker, bill: ['decurved', 13, 4], tail: ['pointed', 24, 10] },
+  flicker: { body: BODIES.woodpecker, bill: ['decurved', 13, 3.6], tail: ['pointed', 24, 10] },
   parakeet: { body: BODIES.flycatcher, bill: ['hooked', 5.5, 9.5], tail: ['pointed', 40, 9] },
 
   // Songbirds
@@ -140,7 +142,7 @@ export const SHAPES: Record<string, Shape> = {
   kingbird: { body: BODIES.flycatcher, bill: ['stout', 9, 4.4], tail: ['square', 28, 11] },
   scissortail: { body: BODIES.flycatcher, bill: ['pointed', 7, 3.8], tail: ['forked', 54, 16] },
   vireo: { body: BODIES.warbler, bill: ['stout', 7.4, 3.8], tail: ['notched', 21, 9] },
-  shrike: { body: BODIES.jay, bill: ['hooked', 6.6, 5], tail: ['rounded', 32, 10] },
+  shrike: { body: BODIES.jay, bill: ['hooked', 7, 4.6], tail: ['rounded', 32, 10] },
   jay: { body: BODIES.jay, bill: ['pointed', 10, 5], tail: ['rounded', 37, 13] },
   smallBilledJay: { body: BODIES.jay, bill: ['pointed', 6.4, 4.6], tail: ['rounded', 35, 12] },
   nutcracker: { body: BODIES.jay, bill: ['pointed', 13, 4.4], tail: ['square', 24, 11] },
@@ -194,6 +196,6 @@ export const SHAPES: Record<string, Shape> = {
   grackle: { body: BODIES.jay, bill: ['pointed', 12.5, 5], tail: ['wedge', 38, 16] },
   largeGrackle: { body: BODIES.jay, bill: ['pointed', 13.5, 5], tail: ['wedge', 47, 21] },
   tanager: { body: BODIES.warbler, bill: ['stout', 8.4, 5.8], tail: ['notched', 24, 10] },
-  cardinal: { body: BODIES.flycatcher, bill: ['cone', 7, 9.4], tail: ['rounded', 32, 12] },
+  cardinal: { body: BODIES.sparrow, bill: ['cone', 7, 9], tail: ['rounded', 31, 12] },
   bunting: { body: BODIES.sparrow, bill: ['cone', 5.8, 6.6], tail: ['notched', 22, 10] },
 };

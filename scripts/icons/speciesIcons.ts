@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { drawBird } from './drawBird';
 import type { Plumage } from './plumage';
 
-export const ICON_SIZE_PX = 288;
+const ICON_SIZE_PX = 320;
 const MARGIN_PX = 10;
 const TRANSPARENT = '#00000000';
 

@@ -30,7 +30,7 @@ export const TAIL_MARKS: Record<string, Mark> = {
   tailBase: createPatch(createRectangle(-1, 5.6, -6, 6)),
   tailBands: createBars([3.6, 8.2, -6, 6], 3, 2.4),
   tailBars: createBars([2.4, 8.8, -6, 6], 6, 1),
-  tailEdge: createPatch('M-1 1.8 L10.5 2.4 L10.5 7 L-1 7Z'),
+  tailEdge: createPatch('M-1 2 L10.5 3 L10.5 7 L-1 7Z'),
   tailCorner: createPatch(createEllipse(9, 4, 3, 3.4)),
   tailSpots: createSpots([3.4, 9, 1.6, 1.6], 3, 1, 5.4),
   tailCurl: createAppendage('M-4 -4 C3 -6 2 -13 -3 -11 C0 -10 -1 -7 -6 -6Z'),

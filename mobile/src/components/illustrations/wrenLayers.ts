@@ -80,7 +80,7 @@ const WINGS: Record<WrenPose['wing'], WrenLayer[]> = {
       'M119 108 C115 92 96 89 82 98 C72 105 62 113 50 117 Q53 126 63 126 Q63 136 76 135 Q80 143 94 140 C112 137 123 123 119 108Z',
       PALETTE.chestnut,
     ),
-    createLine('M65 125 Q76 123 84 117 M78 134 Q88 132 95 126', PALETTE.bark, 3),
+    createLine('M68 123 Q77 122 84 117 M81 132 Q89 131 95 126', PALETTE.bark, 3),
     createDot(93, 106, 2.6, PALETTE.cream),
     createDot(101, 112, 2.6, PALETTE.cream),
     createDot(107, 121, 2.6, PALETTE.cream),
