@@ -1,6 +1,11 @@
 import type { AudioFormat } from '../mobile/src/audio/audioFormat';
 import { HttpError } from '../server/src/httpError';
-import { parseUpload, type UploadFields, type UploadPart } from '../server/src/upload/uploadRules';
+import {
+  NOT_MULTIPART_MESSAGE,
+  parseUpload,
+  type UploadFields,
+  type UploadPart,
+} from '../server/src/upload/uploadRules';
 
 export const FAKE_SERVER_MODES = ['normal', 'delay', 'timeout', 'error500', 'error400'] as const;
 export const FAKE_SERVER_DELAY_MS = 5000;
@@ -32,7 +37,7 @@ function delayResponse(delayMs: number | null, signal: AbortSignal): Promise<voi
 
 async function readFormParts(request: Request): Promise<UploadPart[]> {
   if (!request.headers.get('content-type')?.startsWith('multipart/form-data')) {
-    throw new HttpError(415, 'Content-Type must be multipart/form-data');
+    throw new HttpError(415, NOT_MULTIPART_MESSAGE);
   }
   const parts: UploadPart[] = [];
   for (const [name, value] of await request.formData()) {

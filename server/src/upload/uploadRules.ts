@@ -8,8 +8,9 @@ import { type AudioInfo, inspectAudio } from '../audio/inspectAudio';
 import { HttpError } from '../httpError';
 
 export const MAX_AUDIO_BYTES = 5_000_000;
-export const MAX_ANALYSIS_LENGTH = 32_000;
 export const AUDIO_TOO_LARGE_MESSAGE = `audio must be at most ${MAX_AUDIO_BYTES / 1_000_000} MB`;
+export const NOT_MULTIPART_MESSAGE = 'Content-Type must be multipart/form-data';
+const MAX_ANALYSIS_LENGTH = 32_000;
 const MAX_AUDIO_DURATION_SEC = 300;
 const MAX_MATCH_COUNT = 20;
 const MAX_TIME_RANGE_COUNT = 50;
