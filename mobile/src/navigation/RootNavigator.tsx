@@ -9,12 +9,16 @@ import { useTheme } from '../hooks/useTheme';
 import { creditsArticle, testingHelpArticle } from '../i18n/articleText';
 import { commonText } from '../i18n/commonText';
 import { contributionText } from '../i18n/contributionText';
+import { importText } from '../i18n/importText';
+import { liveText } from '../i18n/liveText';
 import { recordingText } from '../i18n/recordingText';
 import { resultsText } from '../i18n/resultsText';
 import { speciesText } from '../i18n/speciesText';
 import { CompareScreen } from '../screens/CompareScreen';
 import { ContributionsScreen } from '../screens/ContributionsScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
+import { ImportScreen } from '../screens/ImportScreen';
+import { LiveScreen } from '../screens/LiveScreen';
 import { RecordingDetailScreen } from '../screens/RecordingDetailScreen';
 import { ResultsScreen } from '../screens/ResultsScreen';
 import { SpeciesDetailScreen } from '../screens/SpeciesDetailScreen';
@@ -25,6 +29,8 @@ import { TabNavigator } from './TabNavigator';
 
 const SCREEN_TITLES: Record<keyof StackParamList, string> = {
   Tabs: commonText.appName,
+  Live: liveText.title,
+  Import: importText.title,
   Results: resultsText.title,
   Compare: speciesText.compareTitle,
   RecordingDetail: recordingText.title,
@@ -64,6 +70,8 @@ export function RootNavigator(): ReactNode {
         })}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+        <Stack.Screen name="Live" component={LiveScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon';
+import { ImportButton } from '../components/importing/ImportButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useTheme } from '../hooks/useTheme';
 import { commonText } from '../i18n/commonText';
@@ -59,7 +60,11 @@ export function TabNavigator(): ReactNode {
         component={RecordScreen}
         options={{ title: commonText.appName, tabBarLabel: recordText.tab }}
       />
-      <Tab.Screen name="Library" component={LibraryScreen} options={{ title: libraryText.tab }} />
+      <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={{ title: libraryText.tab, headerRight: () => <ImportButton /> }}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -9,6 +9,8 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Live: undefined;
+  Import: undefined;
   Results: { recordingId: string };
   Compare: { recordingId: string; speciesId: string };
   RecordingDetail: { recordingId: string };

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
 import { Illustration } from '../components/illustrations/Illustration';
+import { ListenLiveButton } from '../components/live/ListenLiveButton';
 import { Page } from '../components/Page';
 import { BirdSafeReminder } from '../components/record/BirdSafeReminder';
 import { ElapsedTimer } from '../components/record/ElapsedTimer';
@@ -71,6 +72,7 @@ export function RecordScreen(): ReactNode {
           <RecordButton size={sizes.button} isRecording={isRecording} />
           <ElapsedTimer />
           <LevelMeter source={captureController.progress} isActive={isRecording} />
+          <ListenLiveButton />
         </View>
       </View>
       <BirdSafeReminder />

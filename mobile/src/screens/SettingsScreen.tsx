@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '../components/AppText';
 import { AutosavedField } from '../components/AutosavedField';
 import { Page } from '../components/Page';
+import { BackupControls } from '../components/settings/BackupControls';
 import { ListeningSettings } from '../components/settings/ListeningSettings';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { InfoRow, LinkRow } from '../components/settings/SettingsRows';
@@ -14,6 +15,7 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useStore } from '../hooks/useStore';
 import { creditsArticle, testingHelpArticle } from '../i18n/articleText';
 import { contributionText } from '../i18n/contributionText';
+import { importText } from '../i18n/importText';
 import { settingsText } from '../i18n/settingsText';
 import { CATALOG_VERSION } from '../species/catalog';
 
@@ -53,6 +55,13 @@ export function SettingsScreen(): ReactNode {
         <Column gap="lg">
           <SettingsGroup title={settingsText.library}>
             <StorageRow />
+            <LinkRow
+              testID="settings.import"
+              title={importText.open}
+              detail={importText.openMessage}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <BackupControls />
           </SettingsGroup>
           <SettingsGroup title={settingsText.about}>
             <LinkRow

@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { createFakeServices } from '../../test/fakeServices';
+import { advanceTime, pressButton, pressTestId, renderApp } from '../../test/renderApp';
+import { buildWavBytes, setPickedFile } from '../importing/test/pickedFiles';
+
+async function chooseFile(bytes, name?) {
+  const services = await renderApp({
+    ...createFakeServices(),
+    DateField: (props) => <View testID="dateField" {...props} />,
+  });
+  setPickedFile(services, bytes, name);
+  await pressTestId('tab.library');
+  await pressButton('Import a recording');
+  await pressButton('Choose a file');
+  return services;
+}
+
+describe('ImportScreen', () => {
+  it('opens from Settings', async () => {
+    await renderApp();
+
+    await pressTestId('tab.settings');
+    await pressButton(/Import a recording/);
+
+    expect(screen.getByTestId('import.screen')).toBeOnTheScreen();
+  });
+
+  it('opens Results for an imported file', async () => {
+    await chooseFile(buildWavBytes(4));
+
+    await pressButton('Identify');
+
+    expect(screen.getByTestId('match.norcar')).toBeOnTheScreen();
+  });
+
+  it('suggests the date in the file name', async () => {
+    await chooseFile(buildWavBytes(4), '20250514_063012.wav');
+
+    expect(screen.getByTestId('dateField')).toHaveProp('value', new Date('2025-05-14T06:30:00Z'));
+  });
+
+  it('lists the import under the date that the user set', async () => {
+    await chooseFile(buildWavBytes(4));
+    const date = new Date('2025-04-02T12:00:00Z');
+
+    await advanceTime(0, () => fireEvent(screen.getByTestId('dateField'), 'change', date));
+    await pressButton('Identify');
+    await pressButton('Back');
+
+    expect(screen.getByTestId('recording.card')).toHaveTextContent(/Apr 2, 2025/);
+  });
+
+  it('names the cause of a refusal', async () => {
+    await chooseFile(buildWavBytes(2));
+
+    expect(screen.getByText('That recording is too short')).toBeOnTheScreen();
+  });
+
+  it('returns to the form when a scan is cancelled', async () => {
+    const { classifier } = await chooseFile(buildWavBytes(33));
+    const { analyseAudio } = classifier;
+    jest.spyOn(classifier, 'analyseAudio').mockImplementation(async (audio) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      return analyseAudio(audio);
+    });
+    await pressButton('Identify');
+    await advanceTime(1000);
+    expect(screen.getByText('50%')).toBeOnTheScreen();
+
+    await pressButton('Cancel');
+    await advanceTime(1000);
+
+    expect(screen.getByTestId('import.identify')).toBeOnTheScreen();
+  });
+});
