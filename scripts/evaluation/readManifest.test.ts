@@ -24,6 +24,7 @@ describe('readManifest', () => {
   it.each([
     ['plain CSV', MANIFEST],
     ['a byte order mark and CRLF', `\uFEFF${MANIFEST.replaceAll('\n', '\r\n')}`],
+    ['mixed line ends', MANIFEST.replace('\n', '\r\n')],
     ['semicolons', MANIFEST.replaceAll(',', ';')],
     ['UTF-16 with tabs', Buffer.from(`\uFEFF${MANIFEST.replaceAll(',', '\t')}`, 'utf16le')],
     ['spaces around cells', MANIFEST.replaceAll(',', ' , ')],

@@ -37,6 +37,7 @@ function parseRows(bytes: Buffer): { record: ManifestRow; info: Info }[] {
     columns: parseHeader,
     delimiter: DELIMITER_PATTERN.exec(bytes.toString())?.[0],
     info: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count_less: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,

@@ -6,7 +6,7 @@ export type RecordingContext = { month: number; position?: Coordinates };
 
 type ContextField = 'month' | 'latitude' | 'longitude';
 
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
 function parseDegrees(name: ContextField, text: string, limit: number): number {
   if (!DECIMAL_PATTERN.test(text) || Math.abs(Number(text)) > limit) {
