@@ -7,10 +7,11 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 
-type BannerTone = 'neutral' | 'warning' | 'error';
+type BannerTone = 'neutral' | 'success' | 'warning' | 'error';
 
 const BANNER_COLORS: Record<BannerTone, Record<'text' | 'surface' | 'edge', ColorName>> = {
   neutral: { text: 'heading', surface: 'card', edge: 'emphasisBorder' },
+  success: { ...tones.success, edge: 'success' },
   warning: { ...tones.warning, edge: 'warning' },
   error: { ...tones.error, edge: 'error' },
 };

@@ -22,10 +22,24 @@ export function formatMonth(month: number): string {
   return formatMonthOfDate(new Date(2000, month - 1, 15));
 }
 
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns the local date as "2026-05-14". */
+export function formatIsoDate(date: Date): string {
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padTwoDigits).join('-');
+}
+
+/** Returns the local time as "06:30:00". */
+export function formatIsoTime(date: Date): string {
+  return [date.getHours(), date.getMinutes(), date.getSeconds()].map(padTwoDigits).join(':');
+}
+
 /** Returns minutes and whole seconds, for example "0:07". */
 export function formatDuration(durationSec: number): string {
   const wholeSeconds = Math.floor(durationSec);
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(wholeSeconds / 60)}:${padTwoDigits(wholeSeconds % 60)}`;
 }
 
 export function formatBytes(byteCount: number): string {

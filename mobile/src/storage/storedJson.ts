@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from './keyValueStorage';
+import { splitIntoBatches } from './splitIntoBatches';
 
 /** Each batch is parsed in a task of its own, which keeps the JS thread responsive. */
 const BATCH_SIZE = 250;
@@ -20,8 +21,8 @@ export async function readByPrefix<Value>(
 ): Promise<Map<string, Value>> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const values = new Map<string, Value>();
-  for (let startIndex = 0; startIndex < keys.length; startIndex += BATCH_SIZE) {
-    const pairs = await storage.multiGet(keys.slice(startIndex, startIndex + BATCH_SIZE));
+  for (const batch of splitIntoBatches(keys, BATCH_SIZE)) {
+    const pairs = await storage.multiGet(batch);
     pairs.forEach(([key, text]) => values.set(key.slice(prefix.length), parseValue(text)));
   }
   return values;

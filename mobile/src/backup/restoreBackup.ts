@@ -1,0 +1,64 @@
+import { logError } from '../logging/logError';
+import type { PickedFile } from '../types/device';
+import { openBackupArchive, type BackupArchive } from './backupArchive';
+import { checkAvailableSpace, type ReportProgress } from './backupTask';
+import type { BackupDependencies } from './createBackup';
+
+export type RestoreResult = { addedCount: number; existingCount: number };
+
+async function mergeArchive(
+  { contributionRepository, fileStorage, recordingRepository }: BackupDependencies,
+  archive: BackupArchive,
+  reportProgress: ReportProgress,
+): Promise<RestoreResult> {
+  await recordingRepository.loadRecordings();
+  const recordsById = new Map(archive.records.map((record) => [record.recording.id, record]));
+  const newRecords = [...recordsById.values()].filter(
+    ({ recording }) => !recordingRepository.getRecording(recording.id),
+  );
+  const requiredBytes = newRecords.reduce(
+    (total, { recording }) => total + archive.getSizeBytes(recording.filePath),
+    0,
+  );
+  checkAvailableSpace(await fileStorage.getAvailableBytes(), requiredBytes);
+
+  const stagedUris: string[] = [];
+  const stepCount = 2 * newRecords.length;
+  try {
+    // Every file is extracted and verified before the library changes.
+    for (const [index, { recording }] of newRecords.entries()) {
+      reportProgress(index / stepCount);
+      stagedUris.push(fileStorage.getTemporaryUri(`restore-${recording.id}`));
+      await fileStorage.writeFile(stagedUris[index], await archive.readEntry(recording.filePath));
+    }
+    for (const [index, { recording, contribution }] of newRecords.entries()) {
+      reportProgress((newRecords.length + index) / stepCount);
+      // The contribution goes first, because a later restore skips a recording that exists.
+      if (contribution) {
+        await contributionRepository.addContribution(contribution);
+      }
+      await recordingRepository.addRecording(recording, stagedUris[index]);
+    }
+  } catch (error) {
+    for (const stagedUri of stagedUris) {
+      await fileStorage.deleteFile(stagedUri).catch(logError);
+    }
+    throw error;
+  }
+  return { addedCount: newRecords.length, existingCount: recordsById.size - newRecords.length };
+}
+
+/** Adds the recordings whose ids the library lacks. After an interruption, a second run finishes. */
+export async function restoreBackup(
+  dependencies: BackupDependencies,
+  { fileUri, sizeBytes }: Omit<PickedFile, 'name'>,
+  reportProgress: ReportProgress,
+): Promise<RestoreResult> {
+  const reader = await dependencies.fileStorage.openReader(fileUri);
+  try {
+    const archive = await openBackupArchive(reader, sizeBytes);
+    return await mergeArchive(dependencies, archive, reportProgress);
+  } finally {
+    await reader.close();
+  }
+}
