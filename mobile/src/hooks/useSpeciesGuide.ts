@@ -1,11 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useRuntime } from '../context/RuntimeContext';
 import { groupGuideSpecies, type GuideFilter } from '../guide/guideFilters';
 import { buildLifeList, type LifeList } from '../guide/lifeList';
 import type { HabitatGroup, Species } from '../types/species';
-import { useAsyncValue } from './useAsyncValue';
-import { useStore, useStoreSelector } from './useStore';
+import { useCurrentPosition } from './useCurrentPosition';
+import { useStore } from './useStore';
 
 export type GuideCriteria = { query: string; filter: GuideFilter; habitat: HabitatGroup | null };
 
@@ -20,16 +20,10 @@ export type SpeciesGuideState = {
 export const DEFAULT_CRITERIA: GuideCriteria = { query: '', filter: 'all', habitat: null };
 
 export function useSpeciesGuide(): SpeciesGuideState {
-  const { locationRanking, recordingRepository, settingsStore } = useRuntime();
+  const { recordingRepository } = useRuntime();
   const { recordings } = useStore(recordingRepository);
-  const isLocationOn = useStoreSelector(settingsStore, (settings) => settings.useLocation);
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
-  const { value: position } = useAsyncValue(
-    useCallback(
-      async () => (isLocationOn ? await locationRanking.findPosition() : undefined),
-      [isLocationOn, locationRanking],
-    ),
-  );
+  const position = useCurrentPosition();
 
   const { query, habitat } = criteria;
   const month = new Date().getMonth() + 1;

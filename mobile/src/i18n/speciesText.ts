@@ -21,6 +21,8 @@ export const speciesText = {
     coastal: 'Coastal',
   } satisfies Record<HabitatGroup, string>,
   months: 'Months in the US',
+  localMonths: 'Months near you',
+  neverPresent: 'Not normally found here',
   allYear: 'All year',
   samples: 'Reference sounds',
   noSample: {

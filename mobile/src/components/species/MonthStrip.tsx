@@ -28,7 +28,7 @@ export function MonthStrip({ monthsPresent }: { monthsPresent: number[] }): Reac
       <AppText variant="secondary">
         {monthsPresent.length === MONTHS.length
           ? speciesText.allYear
-          : monthsPresent.map(formatMonth).join(', ')}
+          : monthsPresent.map(formatMonth).join(', ') || speciesText.neverPresent}
       </AppText>
     </>
   );
