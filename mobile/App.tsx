@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { RuntimeProvider } from './src/context/RuntimeContext';
+import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { useAppStartup } from './src/hooks/useAppStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -22,19 +23,21 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <KeyboardAvoidingView behavior="padding" style={styles.root}>
-          {startup.status === 'failed' ? (
-            <StartupFailedScreen error={startup.error} onRetry={startup.retryStartup} />
-          ) : (
-            <ErrorBoundary>
-              <RuntimeProvider runtime={startup.runtime}>
-                <ToastProvider>
-                  <RootNavigator />
-                </ToastProvider>
-              </RuntimeProvider>
-            </ErrorBoundary>
-          )}
-        </KeyboardAvoidingView>
+        <ThemeProvider>
+          <KeyboardAvoidingView behavior="padding" style={styles.root}>
+            {startup.status === 'failed' ? (
+              <StartupFailedScreen error={startup.error} onRetry={startup.retryStartup} />
+            ) : (
+              <ErrorBoundary>
+                <RuntimeProvider runtime={startup.runtime}>
+                  <ToastProvider>
+                    <RootNavigator />
+                  </ToastProvider>
+                </RuntimeProvider>
+              </ErrorBoundary>
+            )}
+          </KeyboardAvoidingView>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

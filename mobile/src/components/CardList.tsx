@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsWide, usePagePadding } from '../hooks/useLayout';
+import { createThemedStyles } from '../hooks/useTheme';
 import { spacing } from '../theme';
 import { useBottomPadding } from './Page';
 
@@ -19,6 +20,8 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
   const isWide = useIsWide();
   const columnCount = isWide ? 2 : 1;
   const pagePadding = usePagePadding();
+  const { paddingHorizontal } = pagePadding;
+  const styles = useStyles();
   const paddingBottom = useBottomPadding();
   return (
     <FlatList
@@ -31,19 +34,26 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={isWide && styles.cell}>{renderCard(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={isWide ? styles.cell : { paddingHorizontal }}>{renderCard(item)}</View>
+      )}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={emptyState}
-      columnWrapperStyle={isWide ? styles.row : undefined}
-      contentContainerStyle={[styles.content, pagePadding, { paddingBottom }]}
+      ListHeaderComponentStyle={[pagePadding, styles.header]}
+      ListEmptyComponent={<View style={[pagePadding, styles.emptyState]}>{emptyState}</View>}
+      columnWrapperStyle={isWide ? [styles.row, { paddingHorizontal }] : undefined}
+      style={items.length > 0 && styles.list}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm },
-  header: { marginBottom: spacing.xs },
-  row: { marginHorizontal: -spacing.xs },
-  cell: { width: '50%', paddingHorizontal: spacing.xs },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    list: { backgroundColor: colors.card },
+    content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.lg },
+    header: { marginTop: -spacing.lg, marginBottom: spacing.xs, backgroundColor: colors.page },
+    emptyState: { flexGrow: 1 },
+    row: { marginHorizontal: -spacing.xs },
+    cell: { width: '50%', paddingHorizontal: spacing.xs },
+  }),
+);

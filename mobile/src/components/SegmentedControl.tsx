@@ -21,6 +21,8 @@ export function SegmentedControl<Value extends string>(
 ): ReactNode {
   const { testID, values, labels, selectedValue, onSelect, getCount } = props;
   const styles = useStyles();
+  // Segments are of equal width until large text makes one grow, or wrap to a second line.
+  const minWidth = `${90 / values.length}%` as const;
   return (
     <View role="tablist" style={styles.segments}>
       {values.map((value) => {
@@ -32,7 +34,12 @@ export function SegmentedControl<Value extends string>(
             testID={`${testID}.${value}`}
             role="tab"
             aria-selected={isSelected}
-            style={[styles.segment, getCount && styles.tile, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              { minWidth },
+              getCount && styles.tile,
+              isSelected && styles.selected,
+            ]}
             onPress={() => onSelect(value)}
           >
             <AppText variant={getCount ? 'label' : 'rowTitle'} color={color}>
@@ -55,7 +62,6 @@ const useStyles = createThemedStyles((colors) =>
     segments: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     segment: {
       flexGrow: 1,
-      minWidth: 90,
       alignItems: 'center',
       justifyContent: 'center',
       padding: spacing.sm,

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { createThemedStyles } from '../hooks/useTheme';
 import { radii, spacing } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { Column, Row } from './Stack';
+
+const BULLET = '•';
 
 export function TipsBox({ title, tips }: { title: string; tips: string[] }): ReactNode {
   const styles = useStyles();
@@ -15,8 +16,10 @@ export function TipsBox({ title, tips }: { title: string; tips: string[] }): Rea
         {title}
       </AppText>
       {tips.map((tip) => (
-        <Row key={tip} gap="xs" style={styles.tip}>
-          <Icon name="circle-small" size={19} color="tips" />
+        <Row key={tip} style={styles.tip}>
+          <AppText aria-hidden variant="label" color="tips" style={styles.bullet}>
+            {BULLET}
+          </AppText>
           <AppText variant="secondary" color="tips">
             {tip}
           </AppText>
@@ -29,6 +32,7 @@ export function TipsBox({ title, tips }: { title: string; tips: string[] }): Rea
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     box: { padding: spacing.md, borderRadius: radii.default, backgroundColor: colors.tipsSurface },
+    bullet: { flexShrink: 0 },
     tip: { alignItems: 'flex-start' },
   }),
 );

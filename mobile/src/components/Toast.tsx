@@ -8,7 +8,8 @@ import { radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Illustration } from './illustrations/Illustration';
 
-const TAB_BAR_CLEARANCE = 72;
+/** Clears the tab bar and a page's footer. */
+const BOTTOM_CLEARANCE = 88;
 
 export type ToastContent = { message: string; isCelebration?: boolean };
 
@@ -17,7 +18,7 @@ export function Toast({ content }: { content: ToastContent | null }): ReactNode 
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View aria-live="polite" style={[styles.region, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+    <View aria-live="polite" style={[styles.region, { bottom: bottom + BOTTOM_CLEARANCE }]}>
       {content && (
         <Animated.View
           key={content.message}

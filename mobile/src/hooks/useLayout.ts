@@ -7,11 +7,17 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= layout.wideWidth;
 }
 
+/** True on a small phone, and on any phone whose text is so large that a line holds as little. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < layout.narrowWidth;
+}
+
 /** Returns the padding that centres a page's content, caps its width and clears the notch. */
 export function usePagePadding(maxWidth: number = layout.maxContentWidth): ViewStyle {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const margin = width < layout.narrowWidth ? spacing.lg : spacing.xl;
+  const margin = useIsNarrow() ? spacing.lg : spacing.xl;
   return {
     paddingVertical: spacing.lg,
     paddingHorizontal: Math.max(margin + Math.max(left, right), (width - maxWidth) / 2),

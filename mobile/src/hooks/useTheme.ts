@@ -1,10 +1,10 @@
-import { useColorScheme } from 'react-native';
+import { useContext } from 'react';
 
+import { ThemeContext, type Theme } from '../context/ThemeContext';
 import { darkColors, lightColors, type Colors } from '../theme';
 
-export function useTheme(): { colors: Colors; isDark: boolean } {
-  const isDark = useColorScheme() === 'dark';
-  return { colors: isDark ? darkColors : lightColors, isDark };
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme and returns a hook that selects the current one. */

@@ -22,6 +22,22 @@ export function formatMonth(month: number): string {
   return formatMonthOfDate(new Date(2000, month - 1, 15));
 }
 
+/** Returns runs of months, for example "November to February". `months` must omit at least one. */
+export function formatMonthRanges(months: number[]): string {
+  const getNextMonth = (month: number): number => (month % 12) + 1;
+  const firstMonths = months.filter((month) => !months.map(getNextMonth).includes(month));
+  const ranges = firstMonths.map((firstMonth) => {
+    let lastMonth = firstMonth;
+    while (months.includes(getNextMonth(lastMonth))) {
+      lastMonth = getNextMonth(lastMonth);
+    }
+    return lastMonth === firstMonth
+      ? formatMonth(firstMonth)
+      : `${formatMonth(firstMonth)} to ${formatMonth(lastMonth)}`;
+  });
+  return ranges.join(', ');
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

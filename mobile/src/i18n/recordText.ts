@@ -8,7 +8,7 @@ export const recordText = {
   activeMessage: 'Hold still. Tap again to stop.',
   formatLimit: (limit: string): string => ` / ${limit}`,
   birdSafeOn: 'Bird-Safe is on',
-  birdSafeOnMessage: 'Sounds play through headphones only.',
+  birdSafeOnMessage: 'Sounds play on headphones only.',
   birdSafeOff: 'Bird-Safe is off',
   birdSafeOffMessage: 'Birds nearby can hear what you play.',
   lowStorage: 'Storage is almost full',

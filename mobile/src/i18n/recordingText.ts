@@ -26,7 +26,8 @@ export const recordingText = {
     speciesName === undefined ? `Recorded ${date}` : `Recorded ${date}, possibly ${speciesName}`,
   delete: 'Delete',
   deleteQuestion: 'Delete this recording?',
-  deleteMessage: "Its sound, matches and note go too, and it won't be sent for training.",
+  deleteMessage:
+    "Its sound, matches and note are removed from this phone. If it is waiting to be sent for training, it won't be.",
   deleteConfirm: 'Delete recording',
   deleteFailed: "We couldn't delete that recording. Try again.",
   deleted: 'This recording was deleted',

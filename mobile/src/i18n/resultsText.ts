@@ -38,12 +38,13 @@ export const resultsText = {
   unusual: 'Unusual here this month',
   formatFirstBird: (time: string): string => `Clearest at ${time}`,
   formatOtherBird: (time: string): string => `Another bird, at ${time}`,
+  formatPossibleBird: (time: string): string => `Maybe another bird, at ${time}`,
   formatRival: (speciesName: string): string => `Same sound as ${speciesName}`,
-  formatModelCredit: (modelVersion: string): string => `Analysed on this device by ${modelVersion}`,
+  formatModelCredit: (modelVersion: string): string => `Analysed by ${modelVersion}`,
   recordAgain: 'Record another',
   openDetail: 'Share, add a note or correct',
   locationOffer: 'Rank birds by where you are?',
   locationOfferMessage:
-    'Your rough location puts the birds that are near you this month first. It works offline.',
+    'Birds near you this month come first. Your rough location is kept with your recordings, on this phone.',
   useLocation: 'Use my location',
 };

@@ -29,4 +29,6 @@ export const settingsText = {
   appVersion: 'App version',
   modelVersion: 'Model version',
   dataVersion: 'Data version',
+  formatDataVersion: (version: string, speciesCount: number, sampleCount: number): string =>
+    `${version} (${speciesCount} species, ${formatCount(sampleCount, 'sound')})`,
 };

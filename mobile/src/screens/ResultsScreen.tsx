@@ -8,6 +8,7 @@ import { AnalysisOutcome } from '../components/results/AnalysisOutcome';
 import { LocationOffer } from '../components/results/LocationOffer';
 import { ModelCredit } from '../components/results/ModelCredit';
 import { Column, Panes } from '../components/Stack';
+import { useIsWide } from '../hooks/useLayout';
 import { useOpenTab } from '../hooks/useOpenTab';
 import { useRecording } from '../hooks/useRecording';
 import { resultsText } from '../i18n/resultsText';
@@ -17,28 +18,36 @@ import { hasConfidentMatch } from '../recordings/recordingSummary';
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
   const { recordingId } = route.params;
   const recording = useRecording(recordingId);
+  const isWide = useIsWide();
   const openTab = useOpenTab();
 
   if (!recording) {
     return <DeletedRecordingPage />;
   }
+  const isIdentified = hasConfidentMatch(recording);
+  const player = <RecordingPlayer recording={recording} />;
   return (
-    <Page testID="results.screen">
+    <Page
+      testID="results.screen"
+      footer={
+        isIdentified && (
+          <Button
+            testID="results.recordAgain"
+            icon="microphone"
+            label={resultsText.recordAgain}
+            onPress={() => openTab('Record')}
+          />
+        )
+      }
+    >
       <Panes>
-        <AnalysisOutcome recording={recording} />
         <Column gap="md">
-          <RecordingPlayer recording={recording} />
-          {hasConfidentMatch(recording) && (
-            <>
-              <LocationOffer recording={recording} />
-              <Button
-                testID="results.recordAgain"
-                icon="microphone"
-                label={resultsText.recordAgain}
-                onPress={() => openTab('Record')}
-              />
-            </>
-          )}
+          {!isWide && player}
+          <AnalysisOutcome recording={recording} />
+        </Column>
+        <Column gap="md">
+          {isWide && player}
+          {isIdentified && <LocationOffer recording={recording} />}
           <Button
             testID="results.detail"
             variant="outline"

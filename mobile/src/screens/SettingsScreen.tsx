@@ -17,10 +17,10 @@ import { creditsArticle, testingHelpArticle } from '../i18n/articleText';
 import { contributionText } from '../i18n/contributionText';
 import { importText } from '../i18n/importText';
 import { settingsText } from '../i18n/settingsText';
-import { CATALOG_VERSION } from '../species/catalog';
+import { ALL_SPECIES, CATALOG_VERSION } from '../species/catalog';
 
 export function SettingsScreen(): ReactNode {
-  const { appVersion, classifier, settingsStore } = useRuntime();
+  const { appVersion, classifier, referenceLibrary, settingsStore } = useRuntime();
   const settings = useStore(settingsStore);
   const navigation = useNavigation();
   return (
@@ -79,7 +79,14 @@ export function SettingsScreen(): ReactNode {
               title={settingsText.modelVersion}
               detail={classifier.modelVersion}
             />
-            <InfoRow title={settingsText.dataVersion} detail={CATALOG_VERSION} />
+            <InfoRow
+              title={settingsText.dataVersion}
+              detail={settingsText.formatDataVersion(
+                CATALOG_VERSION,
+                ALL_SPECIES.length,
+                referenceLibrary.samples.length,
+              )}
+            />
             <InfoRow title={settingsText.appVersion} detail={appVersion} />
           </SettingsGroup>
         </Column>

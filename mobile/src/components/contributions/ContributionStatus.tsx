@@ -40,7 +40,7 @@ export function ContributionStatus({ contribution }: { contribution: Contributio
   const isSentAndDeleted = useRecording(recordingId) === undefined && state === 'sent';
   const progress = describeProgress(contribution);
   return (
-    <Column gap="xs" testID={`contribution.${state}`}>
+    <Column testID={`contribution.${state}`}>
       <Badge
         tone={STATE_TONES[state]}
         label={isSentAndDeleted ? contributionText.sentAndDeleted : contributionText.states[state]}

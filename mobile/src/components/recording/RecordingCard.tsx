@@ -44,16 +44,18 @@ export function RecordingCard({ recording, ...touchableProps }: RecordingCardPro
       speciesId={species?.id}
       title={species?.commonName ?? recordingText.statusTitles[status]}
       badge={getBadge(recording)}
+      status={
+        <Row gap="xs">
+          <Icon name={SOURCE_ICONS[source]} size={15} color="secondary" />
+          <AppText variant="secondary">
+            {joinFacts(recordingText.sources[source], formatDuration(durationSec))}
+          </AppText>
+        </Row>
+      }
       onPress={() => navigation.navigate('RecordingDetail', { recordingId: id })}
       {...touchableProps}
     >
       <AppText variant="secondary">{formatDateTime(createdAt)}</AppText>
-      <Row gap="xs">
-        <Icon name={SOURCE_ICONS[source]} size={15} color="secondary" />
-        <AppText variant="secondary">
-          {joinFacts(recordingText.sources[source], formatDuration(durationSec))}
-        </AppText>
-      </Row>
     </SpeciesCard>
   );
 }

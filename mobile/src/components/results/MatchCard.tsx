@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../../i18n/format';
 import { resultsText } from '../../i18n/resultsText';
@@ -14,16 +14,21 @@ import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
 import { SpeciesCard } from '../species/SpeciesCard';
-import { Column, Row } from '../Stack';
+import { Row } from '../Stack';
 import { getMatchBadge } from './matchBadge';
 
-function describeMatch({ rank, bestStartSec, rivalOfSpeciesId }: Match): string {
+function describeMatch({ rank, confidence, bestStartSec, rivalOfSpeciesId }: Match): string {
   const rival = rivalOfSpeciesId === undefined ? undefined : findSpecies(rivalOfSpeciesId);
   if (rival) {
     return resultsText.formatRival(rival.commonName);
   }
   const time = formatDuration(bestStartSec);
-  return rank === 1 ? resultsText.formatFirstBird(time) : resultsText.formatOtherBird(time);
+  if (rank === 1) {
+    return resultsText.formatFirstBird(time);
+  }
+  return confidence === 'possible'
+    ? resultsText.formatPossibleBird(time)
+    : resultsText.formatOtherBird(time);
 }
 
 type MatchCardProps = { recording: Recording; match: Match };
@@ -41,6 +46,11 @@ export function MatchCard({ recording, match }: MatchCardProps): ReactNode {
       speciesId={speciesId}
       title={species.commonName}
       badge={getMatchBadge(recording, match)}
+      status={
+        <View style={styles.bar}>
+          <ProgressBar fraction={match.score} />
+        </View>
+      }
       isEmphasised={match.rank === 1 && hasConfidentMatch(recording)}
       onPress={() => navigation.navigate('Compare', { recordingId: recording.id, speciesId })}
       footer={
@@ -55,15 +65,13 @@ export function MatchCard({ recording, match }: MatchCardProps): ReactNode {
         </Row>
       }
     >
-      <Column>
-        <AppText variant="scientific">{species.scientificName}</AppText>
-        <ProgressBar fraction={match.score} />
-        {match.isUnusual && <Badge tone="warning" label={resultsText.unusual} />}
-      </Column>
+      <AppText variant="scientific">{species.scientificName}</AppText>
+      {match.isUnusual && <Badge tone="warning" label={resultsText.unusual} />}
     </SpeciesCard>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { flexGrow: 1, flexBasis: 64 },
   footer: { justifyContent: 'space-between', marginRight: -spacing.sm },
 });

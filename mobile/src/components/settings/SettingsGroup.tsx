@@ -16,5 +16,5 @@ export function SettingsGroup({ title, children }: SettingsGroupProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg },
+  card: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../../hooks/useTheme';
-import { formatMonth } from '../../i18n/format';
+import { formatMonth, formatMonthRanges } from '../../i18n/format';
 import { speciesText } from '../../i18n/speciesText';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -28,7 +28,7 @@ export function MonthStrip({ monthsPresent }: { monthsPresent: number[] }): Reac
       <AppText variant="secondary">
         {monthsPresent.length === MONTHS.length
           ? speciesText.allYear
-          : monthsPresent.map(formatMonth).join(', ') || speciesText.neverPresent}
+          : formatMonthRanges(monthsPresent) || speciesText.neverPresent}
       </AppText>
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -12,6 +13,8 @@ type SpeciesCardProps = TouchableProps & {
   speciesId: string | undefined;
   title: string;
   badge?: BadgeProps;
+  /** Shares the last line with the badge. */
+  status?: ReactNode;
   isEmphasised?: boolean;
   /** Content with controls of its own, below the pressable part. */
   footer?: ReactNode;
@@ -19,17 +22,23 @@ type SpeciesCardProps = TouchableProps & {
 
 /** The list card for a match, a recording, a contribution or a bird in the guide. */
 export function SpeciesCard(props: SpeciesCardProps): ReactNode {
-  const { speciesId, title, badge, isEmphasised, footer, children, ...touchableProps } = props;
+  const { speciesId, title, badge, status, isEmphasised, footer, children, ...touchableProps } =
+    props;
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const isLarge = isEmphasised && !isNarrow;
   const content = (
     <>
-      <SpeciesIcon speciesId={speciesId} size={isEmphasised ? 88 : 56} />
+      <SpeciesIcon speciesId={speciesId} size={isLarge ? 96 : 56} />
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant={isEmphasised ? 'stateTitle' : 'rowTitle'}>{title}</AppText>
-          {badge && <Badge {...badge} />}
-        </View>
+        <AppText variant={isLarge ? 'stateTitle' : 'rowTitle'}>{title}</AppText>
         {children}
+        {(status ?? badge) && (
+          <View style={styles.statusLine}>
+            {status}
+            {badge && <Badge {...badge} />}
+          </View>
+        )}
       </View>
     </>
   );
@@ -61,12 +70,13 @@ const useStyles = createThemedStyles((colors) =>
     emphasised: { borderWidth: 2, borderColor: colors.emphasisBorder },
     content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
     text: { flex: 1, gap: 2 },
-    titleLine: {
+    statusLine: {
+      alignItems: 'center',
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
-      rowGap: 2,
+      rowGap: spacing.xs,
     },
     footer: { marginHorizontal: spacing.md, borderTopWidth: 1, borderTopColor: colors.rowBorder },
   }),

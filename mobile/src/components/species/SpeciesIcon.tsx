@@ -18,12 +18,17 @@ export function SpeciesIcon({ speciesId, size = 56 }: SpeciesIconProps): ReactNo
       </View>
     );
   }
-  return <Image aria-hidden source={SPECIES_ICONS[speciesId]} style={[styles.icon, dimensions]} />;
+  return (
+    <View aria-hidden style={[styles.tile, dimensions]}>
+      <Image source={SPECIES_ICONS[speciesId]} style={styles.image} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    icon: { borderRadius: radii.default, backgroundColor: colors.iconTile },
+    image: { width: '100%', height: '100%' },
+    tile: { padding: 2, borderRadius: radii.default, backgroundColor: colors.iconTile },
     unidentified: {
       alignItems: 'center',
       justifyContent: 'center',
