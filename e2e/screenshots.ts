@@ -1,7 +1,9 @@
 // Flows for `npm run screenshots`. --project selects a size and --grep a flow.
+import { buildWavBytes } from '../mobile/src/importing/test/pickedFiles';
 import { findByTestId, recordAndAnalyse, tapInOrder, waitForElapsedTime } from './test/appActions';
 import { captureScreen } from './test/captureScreen';
 import { test } from './test/fixtures';
+import { chooseImportFile } from './test/importActions';
 import { pressPanelButton, selectPanelOption } from './test/panelActions';
 
 test.beforeEach(async ({ page }) => {
@@ -91,4 +93,43 @@ test('settings, help and credits', async ({ page }) => {
   await captureScreen(page, 'testing-help');
   await tapInOrder(page, 'header.back', 'settings.credits');
   await captureScreen(page, 'credits');
+});
+
+test('listen live', async ({ page }) => {
+  await pressPanelButton(page, 'Silence');
+  await tapInOrder(page, 'record.live');
+  await captureScreen(page, 'live-empty');
+  await tapInOrder(page, 'live.toggle');
+  await captureScreen(page, 'live-paused');
+  await pressPanelButton(page, 'Red-winged Blackbird');
+  await tapInOrder(page, 'live.toggle', 'live.bird.rewbla', 'live.toggle');
+  await pressPanelButton(page, 'Common Yellowthroat');
+  await tapInOrder(page, 'live.toggle');
+  await findByTestId(page, 'live.bird.comyel').waitFor();
+  await captureScreen(page, 'live');
+  await tapInOrder(page, 'header.back');
+  await captureScreen(page, 'live-leave-sheet');
+  await tapInOrder(page, 'live.stay', 'live.toggle');
+  await selectPanelOption(page, 'Free space', 'Full');
+  await pressPanelButton(page, 'Great Blue Heron');
+  await tapInOrder(page, 'live.toggle', 'live.bird.grbher3');
+  await pressPanelButton(page, 'Interrupt with a call');
+  await captureScreen(page, 'live-interrupted-full');
+  await selectPanelOption(page, 'Free space', 'Plenty');
+  await selectPanelOption(page, 'Microphone access', 'Denied');
+  await captureScreen(page, 'live-denied');
+});
+
+test('import', async ({ page }) => {
+  await tapInOrder(page, 'tab.library', 'library.import');
+  await captureScreen(page, 'import');
+  await chooseImportFile(page, 'Memo.ogg', Buffer.from('OggS'));
+  await findByTestId(page, 'import.failed').waitFor();
+  await captureScreen(page, 'import-failed');
+  await chooseImportFile(page, 'Garden_dawn_chorus_20250514_063012.wav', buildWavBytes(600));
+  await findByTestId(page, 'import.identify').waitFor();
+  await captureScreen(page, 'import-ready');
+  await tapInOrder(page, 'import.identify');
+  await page.getByText(/[1-9]\d%/).waitFor();
+  await captureScreen(page, 'import-progress');
 });

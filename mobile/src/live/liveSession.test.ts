@@ -124,6 +124,8 @@ describe.each([
   });
 
   it('can be resumed', async () => {
+    runtime.appLifecycle.setVisibility('foreground');
+
     await session.startListening();
     await streamAudio(runtime, 3, { amerob: 0.9 });
 
