@@ -106,6 +106,19 @@ describe('a running recording', () => {
     expect(onInterrupted).not.toHaveBeenCalled();
   });
 
+  if (!IS_IOS) {
+    it('continues after a brief silencing', async () => {
+      recording = await recordFor(1);
+
+      beginCall();
+      jest.advanceTimersByTime(100);
+      endCall();
+      jest.advanceTimersByTime(1000);
+
+      expect(onInterrupted).not.toHaveBeenCalled();
+    });
+  }
+
   it('reports a call once', async () => {
     recording = await recordFor(8);
 

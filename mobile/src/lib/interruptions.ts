@@ -3,6 +3,8 @@ import type { Unsubscribe } from '../state/store';
 import { createDeviceAppLifecycle } from './deviceAppLifecycle';
 
 export const POLL_INTERVAL_MS = 100;
+/** A route change can silence a capture briefly. */
+const MIN_SILENCED_POLL_COUNT = 3;
 
 /**
  * Calls `onStopped` once, when `hasStopped` returns true or the app enters the background.
@@ -31,13 +33,17 @@ export function watchForStop(hasStopped: () => boolean, onStopped: () => void): 
 }
 
 /**
- * Call before capture starts. The result tells whether Android has given the microphone to a call
- * or another app. Android does not name a session's owner, so earlier sessions are ignored.
+ * Call before capture starts. Polling the result tells whether Android has given the microphone to
+ * a call or another app. Android does not name a session's owner, so earlier sessions are ignored.
  */
 export function createSilencingCheck(): () => boolean {
   const earlierIds = YardsongAudio.getCaptureSessions().map(({ id }) => id);
-  return () =>
-    YardsongAudio.getCaptureSessions().some(
+  let silencedPollCount = 0;
+  return () => {
+    const hasSilencedSession = YardsongAudio.getCaptureSessions().some(
       ({ id, isSilenced }) => isSilenced && !earlierIds.includes(id),
     );
+    silencedPollCount = hasSilencedSession ? silencedPollCount + 1 : 0;
+    return silencedPollCount >= MIN_SILENCED_POLL_COUNT;
+  };
 }
