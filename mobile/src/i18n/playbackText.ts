@@ -18,7 +18,7 @@ export const playbackText = {
   openBirdSafeSetting: 'Bird-Safe setting',
   formatDeviceQuestion: (deviceName: string): string => `Is “${deviceName}” a pair of headphones?`,
   deviceReason:
-    "Your phone can't tell Bluetooth headphones from a speaker, and birds would hear a speaker.",
+    "Your phone can't tell whether this is headphones or a speaker, which birds would hear.",
   deviceIsHeadset: 'Yes, headphones',
   deviceIsSpeaker: "No, it's a speaker",
 };

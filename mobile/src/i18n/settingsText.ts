@@ -12,7 +12,7 @@ export const settingsText = {
   locationDenied: 'Location is not allowed',
   locationDeniedMessage:
     'Yardsong still identifies birds without it. To rank by place and season, allow location in your settings.',
-  headset: 'Bluetooth headphones',
+  headset: 'Confirmed as headphones',
   forgetHeadset: 'Forget',
   formatForgetHeadset: (deviceName: string): string => `Forget ${deviceName}`,
   training: 'Helping with training',

@@ -5,7 +5,7 @@ export type BluetoothDevice = { id: string; name: string };
 export type OutputRoute =
   /** Wired, USB and Bluetooth LE headsets, and hearing aids. */
   | { kind: 'headset' }
-  /** A Bluetooth device that may be either headphones or a speaker. */
+  /** A Bluetooth or generic USB device that may be either headphones or a speaker. */
   | { kind: 'bluetooth'; device: BluetoothDevice }
   /** The built-in speaker, cars, AirPlay, HDMI and every unknown route. */
   | { kind: 'loudspeaker' };
