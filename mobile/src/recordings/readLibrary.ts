@@ -7,7 +7,7 @@ import { createPendingRecording } from './pendingRecording';
 import {
   archiveUnreadableEntry,
   readEntries,
-  removeEntry,
+  rollBackEntry,
   writeEntry,
   type StoredEntry,
 } from './recordingEntries';
@@ -49,7 +49,7 @@ async function reconcileOrphanedFile(
 
 /**
  * Reads every recording and repairs what an ended process left behind. A failed read rejects.
- * A failed repair is logged and tried again by the next call.
+ * A failed repair is logged and tried again at the next launch.
  */
 export async function readLibrary(services: LibraryServices): Promise<Recording[]> {
   const { fileStorage, keyValueStorage } = services;
@@ -66,7 +66,7 @@ export async function readLibrary(services: LibraryServices): Promise<Recording[
       if (entry.state === 'saved' || hasFile) {
         recordings.push(entry.recording);
       } else {
-        await removeEntry(keyValueStorage, entry.recording.id).catch(logError);
+        await rollBackEntry(keyValueStorage, entry).catch(logError);
       }
     }
   }

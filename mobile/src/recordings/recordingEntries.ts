@@ -11,13 +11,21 @@ const UNREADABLE_KEY_PREFIX = 'unreadableRecording:';
  * One storage key holds everything about a recording, so that each change is one atomic write.
  * A `saving` entry counts only if its audio file exists. A `deleted` entry stays, so that a file
  * that outlives the deletion, or that the watch delivers again, does not return to the library.
+ * `wasDeleted` keeps that fact while a restore is saving the recording again.
  */
 const entrySchema = z.discriminatedUnion('state', [
-  z.object({ state: z.enum(['saving', 'saved']), recording: recordingSchema }),
+  z.object({
+    state: z.literal('saving'),
+    recording: recordingSchema,
+    wasDeleted: z.boolean().optional(),
+  }),
+  z.object({ state: z.literal('saved'), recording: recordingSchema }),
   z.object({ state: z.literal('deleted') }),
 ]);
 
 type RecordingEntry = z.infer<typeof entrySchema>;
+
+export type SavingEntry = Extract<RecordingEntry, { state: 'saving' }>;
 
 export type StoredEntry = RecordingEntry | { state: 'unreadable'; text: string };
 
@@ -31,7 +39,8 @@ export function readEntries(storage: KeyValueStorage): Promise<Map<string, Store
 }
 
 export async function hasDeletedEntry(storage: KeyValueStorage, id: string): Promise<boolean> {
-  return parseEntry(await storage.getItem(KEY_PREFIX + id)).state === 'deleted';
+  const entry = parseEntry(await storage.getItem(KEY_PREFIX + id));
+  return entry.state === 'deleted' || (entry.state === 'saving' && entry.wasDeleted === true);
 }
 
 export function writeEntry(
@@ -42,8 +51,14 @@ export function writeEntry(
   return storage.setItem(KEY_PREFIX + id, JSON.stringify(entry));
 }
 
-export function removeEntry(storage: KeyValueStorage, id: string): Promise<void> {
-  return storage.removeItem(KEY_PREFIX + id);
+/** Returns the key to the state that it had before the `saving` entry was written. */
+export function rollBackEntry(
+  storage: KeyValueStorage,
+  { recording, wasDeleted }: SavingEntry,
+): Promise<void> {
+  return wasDeleted
+    ? writeEntry(storage, recording.id, { state: 'deleted' })
+    : storage.removeItem(KEY_PREFIX + recording.id);
 }
 
 /** Keeps the text of an unreadable entry, which may hold a note, before the entry is replaced. */

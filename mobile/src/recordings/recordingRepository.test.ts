@@ -61,6 +61,41 @@ describe('addRecording', () => {
     disk.values.set(`recording:${recording.id}`, JSON.stringify({ state: 'saving', recording }));
     expect(await readAfterRelaunch()).toEqual([recording]);
   });
+
+  it('leaves no recording when a failed move has created the destination file', async () => {
+    const repository = await loadRepository();
+    services.fileStorage.moveFile = async (_sourceUri, destinationUri) => {
+      disk.files.set(destinationUri, new Uint8Array(10));
+      throw new Error('Disk full');
+    };
+    await expect(repository.addRecording(buildRecording(), SOURCE_URI)).rejects.toThrow('full');
+    expect(await readAfterRelaunch()).toEqual([]);
+  });
+});
+
+describe('addRecording with the id of a deleted recording', () => {
+  let recording;
+  let repository;
+
+  beforeEach(async () => {
+    recording = storeRecording(disk);
+    repository = await loadRepository();
+    await repository.deleteRecording(recording.id);
+  });
+
+  it('keeps the deletion when the move fails', async () => {
+    jest.spyOn(services.fileStorage, 'moveFile').mockRejectedValue(new Error('I/O error'));
+    await expect(repository.addRecording(recording, SOURCE_URI)).rejects.toThrow('I/O error');
+    expect(await repository.wasDeleted(recording.id)).toBe(true);
+  });
+
+  it('keeps the deletion when the process ends before the move', async () => {
+    await endProcessAt(services.fileStorage, 'moveFile', () =>
+      repository.addRecording(recording, SOURCE_URI),
+    );
+    const relaunchedRepository = await loadRepository(createFakeServices(disk));
+    expect(await relaunchedRepository.wasDeleted(recording.id)).toBe(true);
+  });
 });
 
 describe('updateRecording', () => {

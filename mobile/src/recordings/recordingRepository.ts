@@ -9,7 +9,7 @@ import {
 } from '../state/store';
 import type { Recording, RecordingStatus } from '../types/recording';
 import { readLibrary, type LibraryServices } from './readLibrary';
-import { hasDeletedEntry, removeEntry, writeEntry } from './recordingEntries';
+import { hasDeletedEntry, rollBackEntry, writeEntry, type SavingEntry } from './recordingEntries';
 import { RECORDINGS_DIRECTORY } from './recordingFiles';
 import { recordingSchema } from './recordingSchema';
 
@@ -28,7 +28,7 @@ export type RecordingRepository = ReadonlyStore<LibraryState> & {
   getAudioUri: (recording: Recording) => string;
   getUsedBytes: () => Promise<number>;
   wasDeleted: (id: string) => Promise<boolean>;
-  /** Moves the file at `sourceUri` into the library. On rejection it is still at `sourceUri`. */
+  /** Moves the file at `sourceUri` into the library. On rejection the library is unchanged. */
   addRecording: (recording: Recording, sourceUri: string) => Promise<void>;
   /** Does nothing when the recording has been deleted. On rejection nothing has changed. */
   updateRecording: (id: string, changes: RecordingChanges) => Promise<void>;
@@ -84,16 +84,24 @@ export function createRecordingRepository(services: LibraryServices): RecordingR
     }
   }
 
+  /** The file goes first: a failed move can leave one, which readLibrary would recover. */
+  async function rollBackSave(entry: SavingEntry): Promise<void> {
+    await fileStorage.deleteFile(getAudioUri(entry.recording));
+    await rollBackEntry(keyValueStorage, entry);
+  }
+
   async function addRecording(recording: Recording, sourceUri: string): Promise<void> {
     const { id } = recordingSchema.parse(recording);
     if (recordingsById.has(id)) {
       throw new Error(`A recording with id ${id} already exists`);
     }
-    await writeEntry(keyValueStorage, id, { state: 'saving', recording });
+    const wasDeleted = await hasDeletedEntry(keyValueStorage, id);
+    const savingEntry: SavingEntry = { state: 'saving', recording, wasDeleted };
+    await writeEntry(keyValueStorage, id, savingEntry);
     try {
       await fileStorage.moveFile(sourceUri, getAudioUri(recording));
     } catch (error) {
-      await removeEntry(keyValueStorage, id).catch(logError);
+      await rollBackSave(savingEntry).catch(logError);
       throw error;
     }
     // The move is the commit: readLibrary accepts a `saving` entry whose file exists.
