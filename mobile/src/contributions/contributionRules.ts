@@ -6,6 +6,7 @@ import type { UploadResult } from './contributionApi';
 const MINUTE_MS = 60_000;
 /** The delay after each failed attempt. The fifth failure has none and ends the retries. */
 const RETRY_DELAYS_MS = [1, 5, 30, 30].map((minutes) => minutes * MINUTE_MS);
+const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
 /** An imported file may be someone else's recording. */
 export function canContribute(recording: Recording): boolean {
@@ -46,7 +47,9 @@ export function getUploadDelayMs(
   if (state === 'sent' || state === 'failed') {
     return null;
   }
-  return nextAttemptAt === undefined ? 0 : Math.max(0, Date.parse(nextAttemptAt) - nowMs);
+  const delayMs = nextAttemptAt === undefined ? 0 : Math.max(0, Date.parse(nextAttemptAt) - nowMs);
+  // A longer delay means that the clock was set back after `nextAttemptAt` was stored.
+  return delayMs > MAX_RETRY_DELAY_MS ? 0 : delayMs;
 }
 
 export function applyUploadResult(

@@ -128,6 +128,14 @@ describe('failed uploads', () => {
     expect(getContributions()).toMatchObject([{ state: 'sent' }]);
   });
 
+  it('does not wait for a retry time that was stored before the clock was set back', async () => {
+    api.result = SERVER_ERROR;
+    await queueRecording();
+    jest.setSystemTime(new Date('2020-01-01'));
+    await advanceMinutes(1);
+    expect(api.uploads).toHaveLength(2);
+  });
+
   it('fails when the audio file is missing', async () => {
     runtime.disk.files.clear();
     await queueRecording();
@@ -175,6 +183,29 @@ it('keeps queued contributions while the library cannot be read', async () => {
   jest.spyOn(services.fileStorage, 'listFileNames').mockRejectedValue(new Error('I/O error'));
   runtime = await launchRuntime(services);
   expect(getContributions()).toMatchObject([{ state: 'queued' }]);
+});
+
+it('keeps the contribution of a recording whose entry cannot be repaired', async () => {
+  const services = createFakeServices(runtime.disk);
+  storeContribution(services.disk, recording);
+  services.disk.values.set(`recording:${recording.id}`, '{"state":"sav');
+  jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  runtime = await launchRuntime(services);
+  expect(getContributions()).toMatchObject([{ state: 'queued' }]);
+});
+
+it('sends only the second consent when the first write failed but was stored', async () => {
+  runtime.connectivityMonitor.setOnline(false);
+  jest.spyOn(runtime.keyValueStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+    runtime.disk.values.set(key, value);
+    throw new Error('Disk full');
+  });
+  await expect(queueRecording(true)).rejects.toThrow('Disk full');
+  await queueRecording(false);
+  runtime = await relaunchRuntime(runtime);
+  runtime.connectivityMonitor.setOnline(true);
+  await advanceMinutes(0);
+  expect(runtime.contributionApi.uploads).toMatchObject([{ fields: { archiveConsent: false } }]);
 });
 
 it('refuses an imported recording', async () => {

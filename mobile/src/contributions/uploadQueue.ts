@@ -29,17 +29,14 @@ export type UploadQueue = {
   stopQueue: () => void;
 };
 
-type Dependencies = Pick<
-  Services,
-  'connectivityMonitor' | 'contributionApi' | 'createUuid' | 'fileStorage'
-> & {
+type Dependencies = Pick<Services, 'connectivityMonitor' | 'contributionApi' | 'fileStorage'> & {
   contributionRepository: ContributionRepository;
   recordingRepository: RecordingRepository;
   settingsStore: SettingsStore;
 };
 
 export function startUploadQueue(dependencies: Dependencies): UploadQueue {
-  const { connectivityMonitor, contributionApi, createUuid, fileStorage } = dependencies;
+  const { connectivityMonitor, contributionApi, fileStorage } = dependencies;
   const { contributionRepository, recordingRepository, settingsStore } = dependencies;
   const { updateContribution } = contributionRepository;
   const runSerially = createSerialQueue();
@@ -48,14 +45,25 @@ export function startUploadQueue(dependencies: Dependencies): UploadQueue {
   let isStopped = false;
 
   /** Spares the upload in progress: if it succeeds, the user has to see that it was sent. */
-  function removeOrphanedContributions(): Promise<void> {
-    return contributionRepository.removeContributions(
-      ({ id, recordingId, state }) =>
-        state !== 'sent' &&
-        id !== uploadingId &&
-        recordingRepository.getState().status === 'ready' &&
-        !recordingRepository.getRecording(recordingId),
+  function isOrphaned({ id, recordingId, state }: Contribution): boolean {
+    return (
+      state !== 'sent' &&
+      id !== uploadingId &&
+      recordingRepository.getState().status === 'ready' &&
+      !recordingRepository.getRecording(recordingId)
     );
+  }
+
+  async function removeOrphanedContributions(): Promise<void> {
+    const { contributions } = contributionRepository.getState();
+    for (const { id, recordingId } of contributions.filter(isOrphaned)) {
+      // A recording is also absent from the library while its entry cannot be read or repaired.
+      if (await recordingRepository.wasDeleted(recordingId)) {
+        await contributionRepository.removeContributions(
+          (current) => current.id === id && isOrphaned(current),
+        );
+      }
+    }
   }
 
   async function sendContribution(contribution: Contribution): Promise<UploadResult> {
@@ -131,7 +139,8 @@ export function startUploadQueue(dependencies: Dependencies): UploadQueue {
         throw new Error(`A recording with source ${recording.source} cannot be contributed`);
       }
       await contributionRepository.addContribution({
-        id: createUuid(),
+        // One id for each recording, so that neither storage nor the server can hold it twice.
+        id: recording.id,
         recordingId: recording.id,
         archiveConsent,
         state: 'queued',
