@@ -24,9 +24,10 @@ const restorePickedFile: BackupAction = async (runtime, reportProgress) => {
   }
   try {
     const { addedCount, existingCount } = await restoreBackup(runtime, file, reportProgress);
-    void runtime.recordingAnalyser.analyseUnfinishedRecordings();
     return backupText.formatRestoreResult(addedCount, existingCount);
   } finally {
+    // A restore that fails or is cancelled keeps the recordings that it has added.
+    void runtime.recordingAnalyser.analyseUnfinishedRecordings();
     await runtime.fileStorage.deleteFile(file.fileUri).catch(logError);
   }
 };

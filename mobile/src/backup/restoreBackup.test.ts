@@ -3,6 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { storeContribution, storeRecording } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
 import { launchRuntime, relaunchRuntime } from '../../test/launchRuntime';
+import { BACKUP_ACTIONS } from './backupActions';
 import { createBackup } from './createBackup';
 import { restoreBackup } from './restoreBackup';
 
@@ -27,6 +28,14 @@ function restoreArchive(bytes) {
   target.disk.files.set(ARCHIVE_URI, bytes);
   const file = { fileUri: ARCHIVE_URI, sizeBytes: bytes.length };
   return restoreBackup(target, file, () => {}).finally(() => target.disk.files.delete(ARCHIVE_URI));
+}
+
+function replaceText(path, text, replacement) {
+  return (bytes) => {
+    const entries = unzipSync(bytes);
+    const content = strToU8(strFromU8(entries[path]).replace(text, replacement));
+    return zipSync({ ...entries, [path]: content });
+  };
 }
 
 function describeLibrary({ recordingRepository, disk }) {
@@ -71,6 +80,23 @@ it('restores only the contributions that were sent', async () => {
   expect(target.contributionRepository.getState().contributions).toEqual([sent]);
 });
 
+it('analyses the recording that a cancelled restore has added', async () => {
+  storeRecording(source.disk);
+  storeRecording(source.disk);
+  const bytes = replaceText('records/0.json', '"analysed"', '"analysing"')(await buildArchive());
+  target.disk.files.set(ARCHIVE_URI, bytes);
+  target.device.pickedFile = { fileUri: ARCHIVE_URI, sizeBytes: bytes.length };
+
+  const restore = BACKUP_ACTIONS.restore(target, (fraction) => {
+    if (fraction > 0.5) {
+      throw new Error('Cancelled');
+    }
+  });
+  await expect(restore).rejects.toThrow('Cancelled');
+  await new Promise(setImmediate);
+  expect(target.recordingRepository.getState().recordings).toMatchObject([{ status: 'analysed' }]);
+});
+
 it('accepts a backup that was extracted and compressed again as a directory', async () => {
   storeRecording(source.disk);
   const archive = zipSync({
@@ -81,14 +107,6 @@ it('accepts a backup that was extracted and compressed again as a directory', as
 });
 
 describe('a bad file', () => {
-  function replaceText(path, text, replacement) {
-    return (bytes) => {
-      const entries = unzipSync(bytes);
-      const content = strToU8(strFromU8(entries[path]).replace(text, replacement));
-      return zipSync({ ...entries, [path]: content });
-    };
-  }
-
   function removeLastAudioEntry(bytes) {
     const entries = unzipSync(bytes);
     delete entries[Object.keys(entries).findLast((path) => path.endsWith('.m4a'))];
