@@ -14,6 +14,12 @@ const KOTLIN_TEST_PATHSPECS = [
   'watch/wear/src/main/java/app/yardsong/watch/outbox',
   'mobile/modules/yardsong-wear/android/src/main/java/app/yardsong/wear/Inbox.kt',
   'watch/test/kotlin',
+  'mobile/modules/yardsong-audio/android/src/main/java/app/yardsong/audio/MonoSampleCollector.kt',
+  'mobile/modules/yardsong-audio/test',
+];
+const KOTLIN_MAIN_CLASSES = [
+  'app.yardsong.test.MainKt',
+  'app.yardsong.audio.MonoSampleCollectorTestKt',
 ];
 const SWIFT_TEST_PATHSPECS = ['watch/apple/Outbox', 'watch/test/swift'];
 
@@ -32,7 +38,9 @@ function checkKotlin(): void {
   const jarPath = path.join(OUTPUT_DIRECTORY, 'kotlin-tests.jar');
   const testFiles = listSourceFiles(KOTLIN_TEST_PATHSPECS);
   runTool('kotlinc', [...testFiles, '-Werror', '-include-runtime', '-d', jarPath]);
-  runTool('java', ['-jar', jarPath, VECTORS_PATH]);
+  for (const mainClass of KOTLIN_MAIN_CLASSES) {
+    runTool('java', ['-classpath', jarPath, mainClass, VECTORS_PATH]);
+  }
 }
 
 function checkSwift(): void {
