@@ -76,6 +76,7 @@ export function createFakeServices(disk = createFakeDisk()) {
     watchInbox: {
       directoryUri: fileStorage.getDocumentUri('FilesReceived'),
       subscribe: watchArrivals.subscribe,
+      acknowledgeFile: () => {},
     },
     createUuid: createSequentialUuid,
     openSystemSettings: async () => void (device.hasOpenedSystemSettings = true),
