@@ -39,8 +39,10 @@ async function readFormParts(request: Request): Promise<UploadPart[]> {
   if (!request.headers.get('content-type')?.startsWith('multipart/form-data')) {
     throw new HttpError(415, NOT_MULTIPART_MESSAGE);
   }
+  // React Native's declaration of FormData hides the iterator that the browser's class has.
+  const entries = (await request.formData()) as unknown as Iterable<[string, string | Blob]>;
   const parts: UploadPart[] = [];
-  for (const [name, value] of await request.formData()) {
+  for (const [name, value] of entries) {
     parts.push([
       name,
       typeof value === 'string' ? value : new Uint8Array(await value.arrayBuffer()),

@@ -234,9 +234,13 @@ main:has([form='bulk']:checked) {
   gap: 8px;
 }
 
-@media (width < 1100px) {
+@media (720px <= width < 1100px) {
   .recording {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  }
+
+  .decision {
+    grid-area: 2 / 2 / span 2;
   }
 }
 
@@ -245,9 +249,23 @@ main:has([form='bulk']:checked) {
     grid-template-columns: repeat(3, minmax(0, 1fr));
   }
 
+  .bulk {
+    padding-inline: 0;
+  }
+
+  .bulk .button {
+    flex: auto;
+    padding-inline: 8px;
+    font-size: 0.875rem;
+  }
+
   .recording {
     grid-template-columns: minmax(0, 1fr);
     gap: 12px;
+  }
+
+  .badges {
+    margin-top: 4px;
   }
 
   .matches li {
