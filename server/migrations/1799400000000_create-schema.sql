@@ -24,7 +24,6 @@ CREATE TABLE contributions (
 );
 CREATE INDEX ON contributions (install_id, serial_number);
 CREATE INDEX ON contributions (suggested_species_id, serial_number);
-CREATE INDEX ON contributions (serial_number) WHERE has_speech;
 
 CREATE TABLE contribution_audio (
   serial_number integer PRIMARY KEY REFERENCES contributions ON DELETE CASCADE,
