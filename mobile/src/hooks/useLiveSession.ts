@@ -18,6 +18,10 @@ export function useLiveSession(): LiveSession {
     () => navigation.addListener('blur', () => void session.pauseListening()),
     [navigation, session],
   );
+  useEffect(
+    () => runtime.recordingRepository.subscribeToDeletions(session.birdList.removeSavedBird),
+    [runtime, session],
+  );
 
   return session;
 }

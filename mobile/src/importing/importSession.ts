@@ -23,7 +23,7 @@ export type ImportSession = ReadonlyStore<ImportState> & {
   startImport: () => Promise<string | null>;
   /** Returns to `ready`, with the same file and date. */
   cancelImport: () => void;
-  /** Cancels the import and deletes the temporary copy of the file. */
+  /** Cancels the import, deletes the temporary copy of the file and returns to `idle`. */
   closeSession: () => Promise<void>;
 };
 
@@ -123,9 +123,10 @@ export function createImportSession(dependencies: Dependencies): ImportSession {
       return runSerially(() => runImport(state.file, state.recordedAt));
     },
     cancelImport: () => abortController.abort(),
-    closeSession() {
+    async closeSession() {
       abortController.abort();
-      return runSerially(deleteTemporaryFile);
+      await runSerially(deleteTemporaryFile);
+      store.setState({ phase: 'idle' });
     },
   };
 }

@@ -30,6 +30,8 @@ export type LiveBirdList = ReadonlyStore<readonly LiveBird[]> & {
   clearHighlights: () => void;
   /** Moves the species' best clip into the library, once. Resolves to whether it did. */
   saveClip: (speciesId: string) => Promise<boolean>;
+  /** Removes the species whose saved recording has been deleted, so that it can be heard anew. */
+  removeSavedBird: (recordingId: string) => void;
   /** Empties the list and deletes the clips that were not saved. */
   discardBirds: () => Promise<void>;
 };
@@ -159,6 +161,8 @@ export function createLiveBirdList(dependencies: BirdListDependencies): LiveBird
     },
     clearHighlights,
     saveClip: (speciesId) => runSerially(() => saveClip(speciesId)),
+    removeSavedBird: (id) =>
+      store.setState(store.getState().filter(({ recordingId }) => recordingId !== id)),
     discardBirds: () => runSerially(discardBirds),
   };
 }

@@ -5,22 +5,32 @@ import { createFakeServices } from '../../test/fakeServices';
 import { advanceTime, pressButton, pressTestId, renderApp } from '../../test/renderApp';
 import { buildWavBytes, setPickedFile } from '../importing/test/pickedFiles';
 
-async function chooseFile(bytes, name?) {
-  const services = await renderApp({
+let services;
+
+beforeEach(async () => {
+  services = await renderApp({
     ...createFakeServices(),
     DateField: (props) => <View testID="dateField" {...props} />,
   });
+});
+
+function delayAnalysis(delayMs) {
+  const { analyseAudio } = services.classifier;
+  jest.spyOn(services.classifier, 'analyseAudio').mockImplementation(async (audio) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return analyseAudio(audio);
+  });
+}
+
+async function chooseFile(bytes, name?) {
   setPickedFile(services, bytes, name);
   await pressTestId('tab.library');
   await pressButton('Import a recording');
   await pressButton('Choose a file');
-  return services;
 }
 
 describe('ImportScreen', () => {
   it('opens from Settings', async () => {
-    await renderApp();
-
     await pressTestId('tab.settings');
     await pressButton(/Import a recording/);
 
@@ -52,6 +62,19 @@ describe('ImportScreen', () => {
     expect(screen.getByTestId('recording.card')).toHaveTextContent(/Apr 2, 2025/);
   });
 
+  it('starts over when the import ends below the Results of a capture', async () => {
+    await pressButton('Start or stop recording');
+    await chooseFile(buildWavBytes(33));
+    delayAnalysis(11_000);
+    await pressButton('Identify');
+    await advanceTime(31_000);
+    await advanceTime(3000);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Recorded a bird elsewhere?')).toBeOnTheScreen();
+  });
+
   it('names the cause of a refusal', async () => {
     await chooseFile(buildWavBytes(2));
 
@@ -59,12 +82,8 @@ describe('ImportScreen', () => {
   });
 
   it('returns to the form when a scan is cancelled', async () => {
-    const { classifier } = await chooseFile(buildWavBytes(33));
-    const { analyseAudio } = classifier;
-    jest.spyOn(classifier, 'analyseAudio').mockImplementation(async (audio) => {
-      await new Promise((resolve) => setTimeout(resolve, 1000));
-      return analyseAudio(audio);
-    });
+    await chooseFile(buildWavBytes(33));
+    delayAnalysis(1000);
     await pressButton('Identify');
     await advanceTime(1000);
     expect(screen.getByText('50%')).toBeOnTheScreen();

@@ -23,8 +23,14 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
 
   async function identifyFile(): Promise<void> {
     const recordingId = await session.startImport();
-    if (recordingId !== null && navigation.isFocused()) {
+    if (recordingId === null) {
+      return;
+    }
+    if (navigation.isFocused()) {
       navigation.replace('Results', { recordingId });
+    } else {
+      // A capture that reached its limit has opened its own Results above this screen.
+      await session.closeSession();
     }
   }
 

@@ -11,9 +11,9 @@ async function openLive(services = createFakeServices()) {
   return services;
 }
 
-async function openLiveWithCardinal() {
+async function openLiveWithCardinal(otherSpecies = {}) {
   const services = await openLive();
-  await act(() => streamAudio(services, 3, { norcar: 0.9 }));
+  await act(() => streamAudio(services, 3, { norcar: 0.9, ...otherSpecies }));
   return services;
 }
 
@@ -45,6 +45,17 @@ describe('listening', () => {
 
     expect(screen.getByTestId('recordingDetail.screen')).toBeOnTheScreen();
     expect(audioStream.isStreaming).toBe(false);
+  });
+
+  it('removes a bird whose saved recording is deleted', async () => {
+    await openLiveWithCardinal({ amerob: 0.9 });
+    await pressTestId('live.bird.norcar');
+    await pressTestId('live.open.norcar');
+
+    await pressTestId('recordingDetail.delete');
+    await pressTestId('delete.confirm');
+
+    expect(screen.getByTestId('live.screen')).not.toHaveTextContent(/Northern Cardinal/);
   });
 
   it('gives a screen reader nothing to speak as a bird starts and stops singing', async () => {
@@ -121,6 +132,18 @@ describe('leaving', () => {
     await pressButton('Back');
 
     expect(screen.queryByTestId('live.screen')).toBeNull();
+  });
+
+  it('asks before a screen above it closes the stack', async () => {
+    const { classifier } = await openLiveWithCardinal({ amerob: 0.9 });
+    classifier.species = {};
+    await pressTestId('live.bird.norcar');
+    await pressTestId('live.open.norcar');
+
+    await pressButton('Try again');
+    await pressButton('Leave without saving');
+
+    expect(screen.getByTestId('record.screen')).toBeOnTheScreen();
   });
 
   it('keeps listening when the question is cancelled', async () => {
