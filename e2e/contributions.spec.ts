@@ -5,7 +5,7 @@ import { selectModel } from '../dev/previewServer/selectModel';
 import { ensureTestModel } from '../model/ensureModel';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../server/test/temporaryDatabase';
 import { expectBirdNetResult, findByTestId, recordAndAnalyse, tapInOrder } from './test/appActions';
-import { readStorageKeys } from './test/browserState';
+import { findStoredValues, readStorageKeys } from './test/browserState';
 import { test } from './test/fixtures';
 import { runInPanel, selectPanelOption } from './test/panelActions';
 
@@ -19,10 +19,12 @@ async function queueContribution(page: Page) {
   await expect(findByTestId(page, 'contribution.queued')).toBeVisible();
 }
 
-/** Returns the keys of contributions and of recordings, which hold their matches. */
-async function readLibraryKeys(page: Page) {
-  const keys = await readStorageKeys(page, 'values');
-  return keys.filter((key) => /^(contribution|recording):/.test(key));
+async function countStoredItems(page: Page) {
+  return {
+    files: (await readStorageKeys(page, 'files')).length,
+    matchLists: (await findStoredValues(page, '"bestStartSec"')).length,
+    contributions: (await findStoredValues(page, '"archiveConsent"')).length,
+  };
 }
 
 test('Acceptance check 7: deleting a recording removes its file, matches and contribution', async ({
@@ -30,13 +32,14 @@ test('Acceptance check 7: deleting a recording removes its file, matches and con
 }) => {
   await page.goto('/');
   await queueContribution(page);
-  expect(await readLibraryKeys(page)).toHaveLength(2);
+  expect(await countStoredItems(page)).toEqual({ files: 1, matchLists: 1, contributions: 1 });
 
   await tapInOrder(page, 'recordingDetail.delete', 'delete.confirm');
 
   await expect(page.getByText('No recordings yet')).toBeVisible();
-  await expect.poll(() => readStorageKeys(page, 'files')).toEqual([]);
-  await expect.poll(() => readLibraryKeys(page)).toEqual([]);
+  await expect
+    .poll(() => countStoredItems(page))
+    .toEqual({ files: 0, matchLists: 0, contributions: 0 });
 });
 
 test('the panel lists an upload to the fake server', async ({ page }) => {

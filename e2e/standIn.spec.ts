@@ -13,7 +13,7 @@ test.beforeEach(async ({ page, startPreview }, testInfo) => {
   // A server without routes answers 404.
   const downloadServer = fastify({ forceCloseConnections: true });
   const source = {
-    url: await downloadServer.listen({ host: '127.0.0.1' }),
+    url: await downloadServer.listen({ host: '127.0.0.1', port: 0 }),
     downloadDirectory: testInfo.outputPath('weights'),
     timeoutMs: 60_000,
   };

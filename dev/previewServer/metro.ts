@@ -9,7 +9,6 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 

@@ -31,6 +31,11 @@ body:not(.has-device-frame) * {
   zoom: 1.5;
 }
 
+/* A phone applies thumbColor in both states. react-native-web makes the thumb teal when on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #ffffff !important;
+}
+
 .has-device-frame {
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr) 380px;
@@ -60,7 +65,7 @@ body:not(.has-device-frame) * {
   gap: 8px;
   color: var(--preview-text);
   font:
-    16px Asap-SemiBold,
+    600 16px Asap,
     sans-serif;
 
   input {
@@ -74,7 +79,7 @@ body:not(.has-device-frame) * {
     color: inherit;
     color-scheme: light dark;
     font:
-      16px Asap-Regular,
+      16px Asap,
       sans-serif;
   }
 }

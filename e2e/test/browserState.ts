@@ -14,15 +14,31 @@ export async function monitorPlayback(page: Page) {
   return volumes;
 }
 
+type StoreName = 'files' | 'values';
+
+function queryStore(page: Page, storeName: StoreName, method: 'getAll' | 'getAllKeys') {
+  return page.evaluate(
+    async (query) => {
+      const getResult = <Result>(request: IDBRequest<Result>) =>
+        new Promise<Result>((resolve, reject) => {
+          request.onsuccess = () => resolve(request.result);
+          request.onerror = () => reject(request.error);
+        });
+      const database = await getResult(indexedDB.open(`yardsong-${query.storeName}`));
+      const store = database.transaction(query.storeName).objectStore(query.storeName);
+      return (await getResult(store[query.method]())).map(String);
+    },
+    { storeName, method },
+  );
+}
+
 /** Returns the URIs of the stored files, or the keys of the key-value storage. */
-export function readStorageKeys(page: Page, storeName: 'files' | 'values') {
-  return page.evaluate(async (name) => {
-    const getResult = <Result>(request: IDBRequest<Result>) =>
-      new Promise<Result>((resolve, reject) => {
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-      });
-    const database = await getResult(indexedDB.open(`yardsong-${name}`));
-    return (await getResult(database.transaction(name).objectStore(name).getAllKeys())).map(String);
-  }, storeName);
+export function readStorageKeys(page: Page, storeName: StoreName) {
+  return queryStore(page, storeName, 'getAllKeys');
+}
+
+/** Returns the values of the key-value storage that contain `text`. */
+export async function findStoredValues(page: Page, text: string) {
+  const values = await queryStore(page, 'values', 'getAll');
+  return values.filter((value) => value.includes(text));
 }

@@ -5,16 +5,17 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidatePaths = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const chosenPath = process.env.CHROMIUM_PATH;
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidatePaths = chosenPath
+    ? [chosenPath]
     : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        directories.map((directory) => path.join(directory, name)),
       );
   const executablePath = candidatePaths.find(existsSync);
   if (!executablePath) {
     throw new Error(
-      `Chromium was not found ${CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH'}. ` +
+      `Chromium was not found ${chosenPath ? `at ${chosenPath}` : 'on PATH'}. ` +
         'Install it, or set CHROMIUM_PATH to its executable.',
     );
   }
