@@ -1,7 +1,13 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { SCREEN_SIZES } from '../dev/src/device/deviceSettings';
 import { findMatches, recordAndAnalyse } from './test/appActions';
 import { test } from './test/fixtures';
+
+function readAppWindowSize(page: Page) {
+  const appDocument = page.frameLocator('.device-frame').locator('html');
+  return appDocument.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+}
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
@@ -19,8 +25,14 @@ test('the panel beside the device frame feeds a demo bird to the app', async ({ 
 test("the device size sets the app's window size", async ({ page }) => {
   await page.getByRole('combobox', { name: 'Device size' }).selectOption('small');
 
-  const appDocument = page.frameLocator('.device-frame').locator('html');
-  await expect
-    .poll(() => appDocument.evaluate(() => [innerWidth, innerHeight]))
-    .toEqual([320, 568]);
+  await expect.poll(() => readAppWindowSize(page)).toEqual(SCREEN_SIZES.small);
+});
+
+test("the app fills a window that is narrowed to a phone's size", async ({ page }) => {
+  await page.getByRole('complementary').waitFor();
+
+  await page.setViewportSize(SCREEN_SIZES.small);
+
+  await expect(page.getByRole('complementary')).toBeHidden();
+  await expect.poll(() => readAppWindowSize(page)).toEqual(SCREEN_SIZES.small);
 });

@@ -40,7 +40,7 @@ test('the stand-in identifies a demo bird under its own model version', async ({
 test('a starter clip is the reference when no pack is installed', async ({ page }) => {
   const playedVolumes = await monitorPlayback(page);
   await selectPanelOption(page, 'Sound output', 'Wired headphones');
-  await recordAndAnalyse(page);
+  await recordAndAnalyse(page, 10);
 
   await tapInOrder(page, 'match.comyel', 'compare.reference.play');
 

@@ -36,28 +36,41 @@ div:has(+ input[role='switch']:checked) {
   background-color: #ffffff !important;
 }
 
-.has-device-frame {
-  display: grid;
-  grid-template: minmax(0, 1fr) / minmax(0, 1fr) 380px;
-  background: var(--preview-backdrop);
-}
-
-.has-device-frame #root {
-  box-sizing: border-box;
-  padding: 20px;
-  overflow: auto;
-}
-
 .device-frame {
-  flex: none;
-  width: 390px;
-  height: 844px;
-  max-height: 100%;
-  margin: auto;
+  flex: 1;
+  min-width: 0;
   border: 0;
-  border-radius: 16px;
-  outline: 8px solid #31220a;
-  background: var(--preview-page);
+}
+
+/* DESKTOP_QUERY in deviceFrame.ts. */
+@media (min-width: 1100px) and (not (pointer: coarse)) {
+  .has-device-frame #root {
+    box-sizing: border-box;
+    margin-right: var(--preview-panel-width);
+    padding: 20px;
+    overflow: auto;
+    background: var(--preview-backdrop);
+  }
+
+  .device-frame {
+    flex: none;
+    width: var(--screen-width, 390px);
+    height: var(--screen-height, 844px);
+    max-height: 100%;
+    margin: auto;
+    border-radius: 16px;
+    outline: 8px solid #31220a;
+    background: var(--preview-page);
+  }
+
+  .has-device-frame .panel {
+    inset: 0 0 0 auto;
+  }
+
+  .has-device-frame .preview-notice {
+    inset: 12px calc(var(--preview-panel-width) + 12px) auto auto;
+    max-width: 200px;
+  }
 }
 
 .date-field {

@@ -10,6 +10,7 @@
 }
 
 :root {
+  --preview-panel-width: min(390px, 100vw);
   --preview-backdrop: #e8d4b8;
   --preview-page: #ffffff;
   --preview-card: #f5ede0;
@@ -68,7 +69,7 @@
   position: fixed;
   inset: 0 auto 0 0;
   z-index: 20002;
-  width: min(380px, 100vw);
+  width: var(--preview-panel-width);
   overflow-y: auto;
   background: var(--preview-page);
   box-shadow: 0 0 0 1px var(--preview-border);
@@ -94,7 +95,7 @@
   }
 }
 
-/* Narrower than the app's page margin, so that it covers no control. */
+/* No wider than the app's page margin, so that it covers no control. */
 .panel-handle {
   position: fixed;
   top: 50%;
@@ -112,11 +113,6 @@
     sans-serif;
   writing-mode: vertical-rl;
   cursor: pointer;
-}
-
-.has-device-frame .panel {
-  position: static;
-  height: 100%;
 }
 
 .panel-hint {
@@ -192,10 +188,6 @@
     font-size: 12px;
     pointer-events: auto;
   }
-}
-
-.has-device-frame .preview-notice {
-  inset: 4px 380px auto 0;
 }
 
 .share-dialog {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useStore } from '../../../mobile/src/hooks/useStore';
 import type { PanelProps } from '../previewEnvironment';
 import { Section, SettingSelect } from './controls';
-import { getDeviceFrame } from './deviceFrame';
+import { isDesktopLayout } from './deviceFrame';
 
 const SCREEN_SIZE_LABELS = {
   small: 'Small, 320 × 568',
@@ -12,9 +13,10 @@ const SCREEN_SIZE_LABELS = {
 const TEXT_SIZE_LABELS = { standard: 'Standard', large: 'Large' };
 
 export function DisplaySection({ device }: PanelProps): ReactNode {
+  const canResize = useStore(isDesktopLayout);
   return (
     <Section title="Display" hint="The theme follows this computer's light or dark setting.">
-      {getDeviceFrame() && (
+      {canResize && (
         <SettingSelect
           device={device}
           name="screenSize"

@@ -19,7 +19,7 @@ export function Notice({ device, starterClips }: PanelProps): ReactNode {
   return (
     <div className="preview-notice" aria-live="polite">
       {notice === 'noMicrophone' && (
-        <p>No microphone found, so the preview is playing a demo {starterClips[0].label}.</p>
+        <p>No microphone found. Using a demo bird: {starterClips[0].label}.</p>
       )}
       {notice === 'headphonesRequired' && outputRoute === 'loudspeaker' && (
         <Button onClick={() => device.updateSettings({ outputRoute: 'headset' })}>

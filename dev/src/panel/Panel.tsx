@@ -5,7 +5,7 @@ import { describeModel } from '../previewConfig';
 import type { PanelProps } from '../previewEnvironment';
 import { WatchSection } from '../watch/WatchSection';
 import { Button, Section } from './controls';
-import { getDeviceFrame } from './deviceFrame';
+import { isDesktopLayout } from './deviceFrame';
 import { DisplaySection } from './DisplaySection';
 import { HeadphonesSection } from './HeadphonesSection';
 import { MicrophoneSection } from './MicrophoneSection';
@@ -15,7 +15,7 @@ import { ServerSection } from './ServerSection';
 export function Panel(props: PanelProps): ReactNode {
   const { config, device } = props;
   const isOpen = useStore(device.isPanelOpen);
-  const isBesideApp = getDeviceFrame() !== null;
+  const isBesideApp = useStore(isDesktopLayout);
 
   if (!isOpen && !isBesideApp) {
     return (
