@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { contributionSchema } from '../contributions/contributionSchema';
-import { recordingSchema } from '../recordings/recordingSchema';
+import { isRecording } from '../recordings/recordingValidation';
+import type { Recording } from '../types/recording';
 
 export const BACKUP_FORMAT = 'yardsong-backup';
 export const BACKUP_FORMAT_VERSION = 1;
@@ -21,7 +22,10 @@ export const manifestSchema = z.object({
 
 /** `contribution` is present only when it was sent, so that a restore has nothing to upload. */
 const recordSchema = z
-  .object({ recording: recordingSchema, contribution: contributionSchema.optional() })
+  .object({
+    recording: z.custom<Recording>(isRecording),
+    contribution: contributionSchema.optional(),
+  })
   .refine(({ contribution }) => contribution === undefined || contribution.state === 'sent');
 
 export const partSchema = z.array(recordSchema);

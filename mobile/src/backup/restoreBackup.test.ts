@@ -56,6 +56,16 @@ it('gives the same library of 1,000 recordings after restoring twice', async () 
   expect(describeLibrary(await relaunchRuntime(target))).toEqual(expectedLibrary);
 });
 
+it('notifies subscribers once for a small backup', async () => {
+  storeRecording(source.disk);
+  storeRecording(source.disk);
+  const { subscribe, getState } = target.recordingRepository;
+  const notifiedCounts = [];
+  subscribe(() => notifiedCounts.push(getState().recordings.length));
+  await restoreArchive(await buildArchive());
+  expect(notifiedCounts).toEqual([2]);
+});
+
 it('does not overwrite a recording that exists', async () => {
   const { id } = storeRecording(source.disk, { note: 'Old' });
   const archive = await buildArchive();

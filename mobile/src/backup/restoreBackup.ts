@@ -1,8 +1,12 @@
 import { logError } from '../logging/logError';
+import { splitIntoBatches } from '../storage/splitIntoBatches';
 import type { PickedFile } from '../types/device';
 import { openBackupArchive, type BackupArchive } from './backupArchive';
 import { checkAvailableSpace, type ReportProgress } from './backupTask';
 import type { BackupDependencies } from './createBackup';
+
+/** Screens respond to a notification with work that grows with the library. */
+const RECORDINGS_PER_NOTIFICATION = 250;
 
 export type RestoreResult = { addedCount: number; existingCount: number };
 
@@ -24,6 +28,19 @@ async function mergeArchive(
 
   const stagedUris: string[] = [];
   const stepCount = 2 * newRecords.length;
+
+  async function addStagedRecords(indexes: number[]): Promise<void> {
+    for (const index of indexes) {
+      reportProgress((newRecords.length + index) / stepCount);
+      const { recording, contribution } = newRecords[index];
+      // The contribution goes first, because a later restore skips a recording that exists.
+      if (contribution) {
+        await contributionRepository.addContribution(contribution);
+      }
+      await recordingRepository.addRecording(recording, stagedUris[index]);
+    }
+  }
+
   try {
     // Every file is extracted and verified before the library changes.
     for (const [index, { recording }] of newRecords.entries()) {
@@ -31,13 +48,8 @@ async function mergeArchive(
       stagedUris.push(fileStorage.getTemporaryUri(`restore-${recording.id}`));
       await fileStorage.writeFile(stagedUris[index], await archive.readEntry(recording.filePath));
     }
-    for (const [index, { recording, contribution }] of newRecords.entries()) {
-      reportProgress((newRecords.length + index) / stepCount);
-      // The contribution goes first, because a later restore skips a recording that exists.
-      if (contribution) {
-        await contributionRepository.addContribution(contribution);
-      }
-      await recordingRepository.addRecording(recording, stagedUris[index]);
+    for (const indexes of splitIntoBatches([...newRecords.keys()], RECORDINGS_PER_NOTIFICATION)) {
+      await recordingRepository.batchNotifications(() => addStagedRecords(indexes));
     }
   } catch (error) {
     for (const stagedUri of stagedUris) {

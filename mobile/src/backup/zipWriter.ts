@@ -1,6 +1,9 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import type { FileWriter } from '../storage/fileStorage';
+
+const STORED_METHOD = 0;
 
 export type ZipWriter = {
   addEntry: (path: string, bytes: Uint8Array) => Promise<void>;
@@ -25,9 +28,15 @@ export function createZipWriter(fileWriter: FileWriter): ZipWriter {
 
   return {
     addEntry(path, bytes) {
-      const entry = new ZipPassThrough(path);
+      // Not a ZipPassThrough, whose checksum takes three times as long on Hermes.
+      const entry: ZipInputFile = {
+        filename: path,
+        size: bytes.length,
+        crc: computeCrc32(bytes),
+        compression: STORED_METHOD,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata!(null, bytes as Uint8Array<ArrayBuffer>, true);
       return flushChunks();
     },
     finishArchive() {

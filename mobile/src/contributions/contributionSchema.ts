@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import { matchSchema } from '../recordings/recordingSchema';
+import { isMatchSummary, type MatchSummary } from '../recordings/recordingValidation';
 import { CONTRIBUTION_STATES, type Contribution } from '../types/contribution';
 
 const analysisSchema = z.object({
   modelVersion: z.string(),
   hasSpeech: z.boolean(),
-  matches: z.array(
-    matchSchema.pick({ speciesId: true, score: true, rank: true, timeRanges: true }),
-  ),
+  matches: z.array(z.custom<MatchSummary>(isMatchSummary)),
 });
 
 /** Validates a contribution read from storage or from a backup. */

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
 import type { KeyValueStorage } from '../storage/keyValueStorage';
-import { parseJson, readByPrefix } from '../storage/storedJson';
-import { recordingSchema } from './recordingSchema';
+import { isJsonObject, parseJson, readByPrefix } from '../storage/storedJson';
+import type { Recording } from '../types/recording';
+import { isRecording } from './recordingValidation';
 
 const KEY_PREFIX = 'recording:';
 const UNREADABLE_KEY_PREFIX = 'unreadableRecording:';
@@ -13,24 +12,23 @@ const UNREADABLE_KEY_PREFIX = 'unreadableRecording:';
  * that outlives the deletion, or that the watch delivers again, does not return to the library.
  * `wasDeleted` keeps that fact while a restore is saving the recording again.
  */
-const entrySchema = z.discriminatedUnion('state', [
-  z.object({
-    state: z.literal('saving'),
-    recording: recordingSchema,
-    wasDeleted: z.boolean().optional(),
-  }),
-  z.object({ state: z.literal('saved'), recording: recordingSchema }),
-  z.object({ state: z.literal('deleted') }),
-]);
+type RecordingEntry = SavingEntry | { state: 'saved'; recording: Recording } | { state: 'deleted' };
 
-type RecordingEntry = z.infer<typeof entrySchema>;
-
-export type SavingEntry = Extract<RecordingEntry, { state: 'saving' }>;
+export type SavingEntry = { state: 'saving'; recording: Recording; wasDeleted?: boolean };
 
 export type StoredEntry = RecordingEntry | { state: 'unreadable'; text: string };
 
+function isEntry(value: unknown): value is RecordingEntry {
+  if (!isJsonObject(value)) {
+    return false;
+  }
+  const hasRecording = value.state === 'saving' || value.state === 'saved';
+  return hasRecording ? isRecording(value.recording) : value.state === 'deleted';
+}
+
 function parseEntry(text: string | null): StoredEntry {
-  return entrySchema.safeParse(parseJson(text)).data ?? { state: 'unreadable', text: text ?? '' };
+  const value = parseJson(text);
+  return isEntry(value) ? value : { state: 'unreadable', text: text ?? '' };
 }
 
 /** Returns the entries by recording id. */

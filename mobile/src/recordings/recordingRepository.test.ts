@@ -138,6 +138,19 @@ describe('deleteRecording', () => {
   });
 });
 
+describe('batchNotifications', () => {
+  it('notifies of each change again after the task has failed', async () => {
+    const { id } = storeRecording(disk);
+    const repository = await loadRepository();
+    const batch = repository.batchNotifications(() => Promise.reject(new Error('Cancelled')));
+    await expect(batch).rejects.toThrow('Cancelled');
+    const listener = jest.fn();
+    repository.subscribe(listener);
+    await repository.updateRecording(id, { note: 'Dawn' });
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('loadRecordings', () => {
   it('reports a failed read as an error, not as an empty library', async () => {
     storeRecording(disk);

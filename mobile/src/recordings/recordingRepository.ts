@@ -11,7 +11,7 @@ import type { Recording, RecordingStatus } from '../types/recording';
 import { readLibrary, type LibraryServices } from './readLibrary';
 import { hasDeletedEntry, rollBackEntry, writeEntry, type SavingEntry } from './recordingEntries';
 import { RECORDINGS_DIRECTORY } from './recordingFiles';
-import { recordingSchema } from './recordingSchema';
+import { checkRecording } from './recordingValidation';
 
 export type LibraryState = {
   status: LoadStatus;
@@ -35,6 +35,8 @@ export type RecordingRepository = ReadonlyStore<LibraryState> & {
   /** Takes effect even when it cannot be stored, so that no screen waits on a stale status. */
   setStatus: (id: string, status: RecordingStatus) => Promise<void>;
   deleteRecording: (id: string) => Promise<void>;
+  /** Notifies subscribers once, when `task` ends, instead of after each change. */
+  batchNotifications: (task: () => Promise<void>) => Promise<void>;
   subscribeToDeletions: (listener: (id: string) => void) => Unsubscribe;
 };
 
@@ -45,12 +47,45 @@ function compareNewestFirst(left: Recording, right: Recording): number {
   return left.createdAt < right.createdAt ? 1 : -1;
 }
 
+/** A binary search of `recordings`, which is sorted newest first. */
+function findInsertionIndex(recordings: readonly Recording[], recording: Recording): number {
+  let startIndex = 0;
+  let endIndex = recordings.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if (compareNewestFirst(recording, recordings[middleIndex]) < 0) {
+      endIndex = middleIndex;
+    } else {
+      startIndex = middleIndex + 1;
+    }
+  }
+  return startIndex;
+}
+
 export function createRecordingRepository(services: LibraryServices): RecordingRepository {
   const { fileStorage, keyValueStorage } = services;
   const store = createStore<LibraryState>({ status: 'loading', recordings: [] });
   const deletions = createEmitter<string>();
   const runSerially = createSerialQueue();
   const recordingsById = new Map<string, Recording>();
+  const notifications = createEmitter();
+  let isBatching = false;
+
+  store.subscribe(() => {
+    if (!isBatching) {
+      notifications.emit();
+    }
+  });
+
+  async function batchNotifications(task: () => Promise<void>): Promise<void> {
+    isBatching = true;
+    try {
+      await task();
+    } finally {
+      isBatching = false;
+      notifications.emit();
+    }
+  }
 
   function getAudioUri(recording: Recording): string {
     return fileStorage.getDocumentUri(recording.filePath);
@@ -91,7 +126,8 @@ export function createRecordingRepository(services: LibraryServices): RecordingR
   }
 
   async function addRecording(recording: Recording, sourceUri: string): Promise<void> {
-    const { id } = recordingSchema.parse(recording);
+    checkRecording(recording);
+    const { id } = recording;
     if (recordingsById.has(id)) {
       throw new Error(`A recording with id ${id} already exists`);
     }
@@ -106,15 +142,14 @@ export function createRecordingRepository(services: LibraryServices): RecordingR
     }
     // The move is the commit: readLibrary accepts a `saving` entry whose file exists.
     await writeEntry(keyValueStorage, id, { state: 'saved', recording }).catch(logError);
-    const { recordings } = store.getState();
-    const index = recordings.findIndex((other) => compareNewestFirst(recording, other) < 0);
-    spliceRecordings(index === -1 ? recordings.length : index, 0, recording);
+    spliceRecordings(findInsertionIndex(store.getState().recordings, recording), 0, recording);
   }
 
   async function updateRecording(id: string, changes: RecordingChanges): Promise<void> {
     const previous = recordingsById.get(id);
     if (previous) {
-      const recording = recordingSchema.parse({ ...previous, ...changes });
+      const recording = { ...previous, ...changes };
+      checkRecording(recording);
       await writeEntry(keyValueStorage, id, { state: 'saved', recording });
       replaceRecording(previous, recording);
     }
@@ -142,8 +177,9 @@ export function createRecordingRepository(services: LibraryServices): RecordingR
 
   return {
     getState: store.getState,
-    subscribe: store.subscribe,
+    subscribe: notifications.subscribe,
     subscribeToDeletions: deletions.subscribe,
+    batchNotifications,
     getRecording: (id) => recordingsById.get(id),
     getAudioUri,
     getUsedBytes: () =>

@@ -13,6 +13,10 @@ export function parseJson(text: string | null): unknown {
   }
 }
 
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
 /** Parses the value of every key that starts with `prefix`. Maps the rest of the key to the result. */
 export async function readByPrefix<Value>(
   storage: KeyValueStorage,
