@@ -42,6 +42,7 @@ export function LiveControls({ session }: { session: LiveSession }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { justifyContent: 'center' },
+  // The meter's animation can overshoot after a stalled frame.
+  status: { justifyContent: 'center', overflow: 'hidden' },
   digits: { fontVariant: ['tabular-nums'] },
 });
