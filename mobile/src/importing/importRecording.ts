@@ -1,4 +1,5 @@
 import { getDurationSec } from '../analysis/windows';
+import { writeWavFile } from '../audio/writeWavFile';
 import { MAX_NOTE_LENGTH, MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '../constants/limits';
 import { importText } from '../i18n/importText';
 import type { LocationRanking } from '../location/locationRanking';
@@ -10,7 +11,6 @@ import type { Services } from '../types/services';
 import { findBestExcerpt, scanFile, type ScanOptions } from './findBestExcerpt';
 import { ImportError, throwDamagedError } from './importError';
 import type { ImportFile } from './openImportFile';
-import { writeWavFile, type WavFileServices } from './writeWavFile';
 
 /** A container's duration includes the encoder's padding, which the decoder removes. */
 const MAX_PADDING_SEC = 0.3;

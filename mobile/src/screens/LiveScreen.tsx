@@ -6,12 +6,12 @@ import { LiveBirdGrid } from '../components/live/LiveBirdGrid';
 import { LiveControls } from '../components/live/LiveControls';
 import { UnsavedBirdsGuard } from '../components/live/UnsavedBirdsGuard';
 import { Page } from '../components/Page';
+import { LowStorageBanner } from '../components/record/LowStorageBanner';
 import { MicrophoneDeniedState } from '../components/record/MicrophoneDeniedState';
 import { useRuntime } from '../context/RuntimeContext';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useStore, useStoreSelector } from '../hooks/useStore';
 import { liveText } from '../i18n/liveText';
-import { recordText } from '../i18n/recordText';
 import { isStopped } from '../live/liveSession';
 
 export function LiveScreen(): ReactNode {
@@ -46,14 +46,7 @@ export function LiveScreen(): ReactNode {
 
   return (
     <Page testID="live.screen" footer={!isMicrophoneDenied && <LiveControls session={session} />}>
-      {isStorageLow && (
-        <Banner
-          tone="warning"
-          icon="harddisk"
-          title={recordText.lowStorage}
-          message={recordText.lowStorageMessage}
-        />
-      )}
+      {isStorageLow && <LowStorageBanner />}
       {renderStatus()}
       {hasBirds && <LiveBirdGrid birdList={session.birdList} />}
       <UnsavedBirdsGuard session={session} />

@@ -1,15 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
-import { Banner } from '../components/Banner';
 import { Illustration } from '../components/illustrations/Illustration';
 import { ListenLiveButton } from '../components/live/ListenLiveButton';
 import { Page } from '../components/Page';
 import { BirdSafeReminder } from '../components/record/BirdSafeReminder';
 import { ElapsedTimer } from '../components/record/ElapsedTimer';
 import { LevelMeter } from '../components/record/LevelMeter';
+import { LowStorageBanner } from '../components/record/LowStorageBanner';
 import { MicrophoneDeniedState } from '../components/record/MicrophoneDeniedState';
 import { RecordButton } from '../components/record/RecordButton';
 import { useRuntime } from '../context/RuntimeContext';
@@ -19,12 +20,13 @@ import { recordText } from '../i18n/recordText';
 import { logError } from '../logging/logError';
 import { layout, spacing } from '../theme';
 
-/** The first entry that fits the window's height applies. The controls come before the picture. */
+/** The first entry that fits the safe area's height applies. The controls come before the picture. */
 const SIZES = [
   { minHeight: 1000, illustration: 420, button: 220 },
-  { minHeight: 800, illustration: 220, button: 172 },
-  { minHeight: 700, illustration: 150, button: 150 },
-  { minHeight: 0, illustration: 0, button: 136 },
+  { minHeight: 820, illustration: 270, button: 180 },
+  { minHeight: 760, illustration: 220, button: 172 },
+  { minHeight: 690, illustration: 150, button: 150 },
+  { minHeight: -Infinity, illustration: 0, button: 136 },
 ];
 
 export function RecordScreen(): ReactNode {
@@ -32,7 +34,8 @@ export function RecordScreen(): ReactNode {
   const { isMicrophoneDenied, isStorageLow } = useStore(captureReadiness);
   const isRecording = useStore(captureController.phase) === 'recording';
   const { width, height } = useWindowDimensions();
-  const [sizes] = SIZES.filter(({ minHeight }) => height >= minHeight);
+  const { top, bottom } = useSafeAreaInsets();
+  const [sizes] = SIZES.filter(({ minHeight }) => height - top - bottom >= minHeight);
 
   useCaptureOutcomes();
   useFocusEffect(
@@ -50,14 +53,7 @@ export function RecordScreen(): ReactNode {
   }
   return (
     <Page testID="record.screen" maxWidth={layout.maxTextWidth}>
-      {isStorageLow && (
-        <Banner
-          tone="warning"
-          icon="harddisk"
-          title={recordText.lowStorage}
-          message={recordText.lowStorageMessage}
-        />
-      )}
+      {isStorageLow && <LowStorageBanner />}
       <View style={[styles.content, width > height && styles.landscape]}>
         <View style={styles.group}>
           {sizes.illustration > 0 && <Illustration name="singing" width={sizes.illustration} />}

@@ -35,6 +35,15 @@ export function RecordingDetailScreen({
   const runAction = useRunAction();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
+  function closeScreen(): void {
+    // Results would have nothing left to show.
+    if (navigation.getState().routes.at(-2)?.name === 'Results') {
+      openTab('Library');
+    } else {
+      navigation.goBack();
+    }
+  }
+
   if (!recording) {
     return <DeletedRecordingPage />;
   }
@@ -104,7 +113,7 @@ export function RecordingDetailScreen({
         <DeleteSheet
           recordingId={recordingId}
           onClose={() => setIsDeleteSheetOpen(false)}
-          onDeleted={() => openTab('Library')}
+          onDeleted={closeScreen}
         />
       )}
     </Page>

@@ -42,7 +42,6 @@ export function LiveControls({ session }: { session: LiveSession }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The meter's animation can overshoot after a stalled frame.
-  status: { justifyContent: 'center', overflow: 'hidden' },
+  status: { justifyContent: 'center' },
   digits: { fontVariant: ['tabular-nums'] },
 });

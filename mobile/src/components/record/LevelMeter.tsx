@@ -61,7 +61,8 @@ export function LevelMeter({ source, isActive }: LevelMeterProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    meter: { flexDirection: 'row-reverse', gap: spacing.xs },
+    // Clipped, because the animation can overshoot after a stalled frame.
+    meter: { flexDirection: 'row-reverse', gap: spacing.xs, overflow: 'hidden' },
     inactive: { opacity: 0.35 },
     bar: { width: 5, height: METER_HEIGHT, borderRadius: 2, backgroundColor: colors.primary },
   }),

@@ -1,5 +1,5 @@
-import type { PcmAudio } from '../audio/audioDecoder';
-import { encodeWavHeader, encodeWavSamples } from '../audio/wav';
+import type { PcmAudio } from './audioDecoder';
+import { encodeWavHeader, encodeWavSamples } from './wav';
 import { SAMPLE_RATE_HZ } from '../constants/limits';
 import { logError } from '../logging/logError';
 import type { FileWriter } from '../storage/fileStorage';
