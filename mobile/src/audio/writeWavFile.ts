@@ -1,9 +1,9 @@
-import type { PcmAudio } from './audioDecoder';
-import { encodeWavHeader, encodeWavSamples } from './wav';
 import { SAMPLE_RATE_HZ } from '../constants/limits';
 import { logError } from '../logging/logError';
 import type { FileWriter } from '../storage/fileStorage';
 import type { Services } from '../types/services';
+import type { PcmAudio } from './audioDecoder';
+import { encodeWavHeader, encodeWavSamples } from './wav';
 
 /** Each chunk is encoded in a task of its own, which keeps the JS thread responsive. */
 const CHUNK_LENGTH = 32_768;

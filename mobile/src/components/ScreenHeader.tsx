@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../hooks/useTheme';
 import { commonText } from '../i18n/commonText';
@@ -12,8 +12,9 @@ type ScreenHeaderProps = { title?: string; onBack?: () => void; action?: ReactNo
 
 export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
+    <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.slot}>
         {onBack && (
           <IconButton
@@ -28,7 +29,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps): Reac
         {title}
       </AppText>
       <View style={styles.slot}>{action}</View>
-    </SafeAreaView>
+    </View>
   );
 }
 
@@ -38,11 +39,10 @@ const useStyles = createThemedStyles((colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
-      padding: spacing.xs,
       backgroundColor: colors.header,
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderBottomColor: colors.inputBorder,
     },
-    slot: { width: layout.touchTarget, height: layout.touchTarget },
+    slot: { width: layout.touchTarget, height: layout.touchTarget, margin: spacing.xs },
   }),
 );

@@ -17,6 +17,8 @@ export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
       placeholderTextColor={colors.secondary}
       selectionColor={colors.inputBorder}
       style={[styles.input, inputProps.multiline && styles.multiline]}
+      // iOS scrolls a multiline field above the keyboard only when the field itself does not scroll.
+      scrollEnabled={!inputProps.multiline}
       {...inputProps}
     />
   );

@@ -1,11 +1,12 @@
 const LOCALE = 'en-US';
 
-/** Builds the formatter on first use, because building one is slow on Android. */
+/** Building a formatter is slow on Android, so one is reused until the time zone changes. */
 function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: string | Date) => string {
-  let formatter: Intl.DateTimeFormat | undefined;
+  const formattersByOffset: Record<number, Intl.DateTimeFormat> = {};
   return (date) => {
-    formatter ??= new Intl.DateTimeFormat(LOCALE, options);
-    return formatter.format(new Date(date));
+    const offsetMinutes = new Date().getTimezoneOffset();
+    formattersByOffset[offsetMinutes] ??= new Intl.DateTimeFormat(LOCALE, options);
+    return formattersByOffset[offsetMinutes].format(new Date(date));
   };
 }
 

@@ -11,7 +11,7 @@ beforeEach(async () => {
 it('shows the names and the confidence of a match', async () => {
   await recordFor(5);
   expect(screen.getByTestId('match.norcar')).toHaveTextContent(
-    /Northern Cardinal.*Very likely.*Cardinalis cardinalis/,
+    /Northern Cardinal.*Cardinalis cardinalis.*Very likely/,
   );
 });
 
