@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FAULT_KINDS } from '../../test/faults/faultInjector';
 import { NETWORK_STATES } from '../../test/faults/modelServer';

@@ -20,7 +20,7 @@ type PendingCall = {
   reject: (error: Error) => void;
 };
 
-function flushMicrotasks() {
+export function flushMicrotasks() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
@@ -32,6 +32,10 @@ function getFaultKind(fault: Fault | undefined, callIndex: number) {
 /** Suspends the calls of one process, so that the test decides their order and their outcome. */
 export function createFaultInjector() {
   const pendingCalls: PendingCall[] = [];
+
+  function isIdle() {
+    return pendingCalls.length === 0;
+  }
 
   function interceptCall<Result>(name: string, applyEffect: () => Result | Promise<Result>) {
     return new Promise<Result>((resolve, reject) => {
@@ -56,14 +60,13 @@ export function createFaultInjector() {
   async function runCalls(
     fault: Fault | undefined,
     schedule: number[],
-    onBeforeCall: (callIndex: number, isIdle: boolean) => void,
+    onBeforeCall: (callIndex: number) => Promise<void>,
   ) {
     const callNames: string[] = [];
     for (let callIndex = 0; ; callIndex += 1) {
       await flushMicrotasks();
-      onBeforeCall(callIndex, pendingCalls.length === 0);
-      await flushMicrotasks();
-      if (pendingCalls.length === 0) {
+      await onBeforeCall(callIndex);
+      if (isIdle()) {
         return { callNames, hasExited: false };
       }
       const pendingIndex = schedule[callIndex % schedule.length] % pendingCalls.length;
@@ -84,7 +87,7 @@ export function createFaultInjector() {
     }
   }
 
-  return { interceptCall, interceptMethods, runCalls };
+  return { interceptCall, interceptMethods, isIdle, runCalls };
 }
 
 export type FaultInjector = ReturnType<typeof createFaultInjector>;

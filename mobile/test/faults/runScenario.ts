@@ -1,7 +1,12 @@
 import { startAppRuntime } from '../../src/runtime/appRuntime';
 import { createFakeServices } from '../fakeServices';
 import { createEnvironment, type Environment } from './environment';
-import { createFaultInjector, type Fault, type FaultInjector } from './faultInjector';
+import {
+  createFaultInjector,
+  flushMicrotasks,
+  type Fault,
+  type FaultInjector,
+} from './faultInjector';
 import { listViolations } from './invariants';
 import { OPERATIONS, type Context, type Operation } from './operations';
 
@@ -79,11 +84,13 @@ function createSimulation() {
       runningCount -= 1;
     }
 
-    function startDueOperations(callIndex: number, isIdle: boolean) {
+    async function startDueOperations(callIndex: number) {
+      const { injector, runtime } = appProcess;
       for (const operation of waitingOperations) {
-        if (appProcess.runtime && (isIdle || callIndex >= (operation.startCallIndex ?? 0))) {
+        if (runtime && (injector.isIdle() || callIndex >= (operation.startCallIndex ?? 0))) {
           waitingOperations.delete(operation);
           void trackTask(OPERATIONS[operation.name](getContext(), operation));
+          await flushMicrotasks();
         }
       }
     }
