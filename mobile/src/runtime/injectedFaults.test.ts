@@ -33,6 +33,15 @@ const CASES = [
   { title: 're-analysis', step: buildStep('analyseRecording') },
   { title: 'a confirmation', step: buildStep('confirmSpecies', { confirmedSpeciesId: 'blujay' }) },
   { title: 'a note', step: WRITE_NOTE, nextStep: WRITE_NOTE },
+  {
+    title: 'an analysis during which a note is written',
+    step: {
+      operations: [
+        { name: 'analyseRecording' },
+        { name: 'writeNote', note: 'By the feeder', startCallIndex: 1 },
+      ],
+    },
+  },
   { title: 'a contribution', step: CONTRIBUTE, nextStep: CONTRIBUTE_WITHOUT_CONSENT },
   { title: 'an upload before a consent change', step: CONTRIBUTE, nextStep: CHANGE_CONSENT },
   { title: 'a consent change', setupSteps: [LAUNCH, DISCONNECT, CONTRIBUTE], step: CHANGE_CONSENT },
