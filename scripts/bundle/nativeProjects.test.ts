@@ -83,6 +83,10 @@ describe('the iOS project', () => {
     expect(infoPlist).toContain('<key>NSLocationDefaultAccuracyReduced</key><true/>');
   });
 
+  it('uses the scene life cycle', () => {
+    expect(infoPlist).toContain('EXExpoAppSceneDelegate');
+  });
+
   it('has no background mode', () => {
     expect(infoPlist).not.toContain('UIBackgroundModes');
   });
