@@ -8,7 +8,7 @@ export const BACKUP_FORMAT = 'yardsong-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MANIFEST_PATH = 'manifest.json';
 /** Records are split into parts, so that no single parse blocks the JS thread. */
-export const RECORDS_PER_PART = 250;
+export const RECORDS_PER_PART = 50;
 
 /** Both limits keep the archive within the original ZIP format, without ZIP64. */
 export const MAX_BACKUP_AUDIO_BYTES = 4_000_000_000;

@@ -10,7 +10,7 @@ import type { Species } from '../types/species';
 import type { ReportProgress } from './backupTask';
 import { writeExportFile } from './exportFile';
 
-const ROWS_PER_WRITE = 250;
+const ROWS_PER_WRITE = 100;
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^\s*[=+\-@]/;

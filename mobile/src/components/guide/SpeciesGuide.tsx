@@ -1,16 +1,12 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { DEFAULT_CRITERIA, useSpeciesGuide } from '../../hooks/useSpeciesGuide';
-import { formatDate } from '../../i18n/format';
 import { guideText } from '../../i18n/guideText';
 import type { Species } from '../../types/species';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
 import { CardList } from '../CardList';
 import { IllustratedState } from '../IllustratedState';
-import { CONFIRMED_BADGE } from '../results/matchBadge';
-import { SpeciesCard } from '../species/SpeciesCard';
 import { Column } from '../Stack';
+import { GuideCard } from './GuideCard';
 import { GuideControls } from './GuideControls';
 
 type SpeciesGuideProps = { header?: ReactNode; onSelect: (species: Species) => void };
@@ -20,32 +16,20 @@ export function SpeciesGuide({ header, onSelect }: SpeciesGuideProps): ReactNode
   const guide = useSpeciesGuide();
   const { criteria, lifeList, speciesByFilter, updateCriteria } = guide;
   const isLifeListEmpty = criteria.filter === 'lifeList' && lifeList.size === 0;
-
-  function renderCard(species: Species): ReactNode {
-    const firstRecordedAt = lifeList.get(species.id);
-    return (
-      <SpeciesCard
-        testID={`guide.species.${species.id}`}
-        speciesId={species.id}
-        title={species.commonName}
-        onPress={() => onSelect(species)}
-      >
-        <AppText variant="scientific">{species.scientificName}</AppText>
-        {firstRecordedAt !== undefined && (
-          <Badge
-            {...CONFIRMED_BADGE}
-            label={guideText.formatFirstHeard(formatDate(firstRecordedAt))}
-          />
-        )}
-      </SpeciesCard>
-    );
-  }
+  // New cards mount in an interruptible render, so that they do not delay the next keystroke.
+  const listedSpecies = useDeferredValue(speciesByFilter[criteria.filter]);
 
   return (
     <CardList
       testID="guide.list"
-      items={speciesByFilter[criteria.filter]}
-      renderCard={renderCard}
+      items={listedSpecies}
+      renderCard={(species) => (
+        <GuideCard
+          species={species}
+          firstRecordedAt={lifeList.get(species.id)}
+          onSelect={onSelect}
+        />
+      )}
       header={
         <Column gap="md">
           {header}
