@@ -33,7 +33,7 @@ const BINS_PER_BAND = 6;
 /** One second, so that the shortest recording holds a whole template. */
 const SEGMENT_LENGTH = 44 * BAND_COUNT;
 /** A segment with less of its clip's highest norm is a pause, which would match any noise. */
-const MIN_TEMPLATE_NORM_FRACTION = 0.55;
+const MIN_TEMPLATE_NORM_FRACTION = 0.4;
 /** The correlation that scores 0. A correlation of 1 scores 1. */
 const ZERO_SCORE_CORRELATION = 0.75;
 const CLIPPING_LEVEL = 0.98;

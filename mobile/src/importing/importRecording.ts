@@ -1,5 +1,5 @@
 import { getDurationSec } from '../analysis/windows';
-import { writeWavFile } from '../audio/writeWavFile';
+import { writeWavFile, type WavFileServices } from '../audio/writeWavFile';
 import { MAX_NOTE_LENGTH, MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '../constants/limits';
 import { importText } from '../i18n/importText';
 import type { LocationRanking } from '../location/locationRanking';

@@ -1,4 +1,4 @@
-import { writeWavFile } from '../audio/writeWavFile';
+import { writeWavFile, type WavFileServices } from '../audio/writeWavFile';
 import { logError } from '../logging/logError';
 import { createPendingRecording } from '../recordings/pendingRecording';
 import type { RecordingAnalyser } from '../recordings/recordingAnalyser';
