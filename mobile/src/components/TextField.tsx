@@ -14,7 +14,7 @@ export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
     <TextInput
       aria-label={label}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.secondary}
+      placeholderTextColor={colors.primary}
       selectionColor={colors.inputBorder}
       style={[styles.input, inputProps.multiline && styles.multiline]}
       // iOS scrolls a multiline field above the keyboard only when the field itself does not scroll.

@@ -72,6 +72,7 @@ export function MatchCard({ recording, match }: MatchCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, flexBasis: 64 },
+  // Fixed, so that the bars of different cards can be compared.
+  bar: { width: 96 },
   footer: { justifyContent: 'space-between', marginRight: -spacing.sm },
 });
