@@ -10,18 +10,16 @@ import { Page } from '../components/Page';
 import { TrackPlayer } from '../components/playback/TrackPlayer';
 import { RecordingCard } from '../components/recording/RecordingCard';
 import { Section } from '../components/Section';
-import { MonthStrip } from '../components/species/MonthStrip';
 import { SpeciesIcon } from '../components/species/SpeciesIcon';
+import { SpeciesMonths } from '../components/species/SpeciesMonths';
 import { Column, Panes, Row } from '../components/Stack';
 import { useRuntime } from '../context/RuntimeContext';
-import { useCurrentPosition } from '../hooks/useCurrentPosition';
 import { useStore } from '../hooks/useStore';
 import { speciesText } from '../i18n/speciesText';
 import type { ScreenProps } from '../navigation/routes';
 import { createSampleTrack, listSamples } from '../playback/tracks';
 import { filterBySpecies } from '../recordings/libraryFilters';
 import { getSpecies } from '../species/catalog';
-import { getMonthsPresent, isInsidePresenceGrid } from '../species/presence';
 
 const RECORDINGS_PER_PAGE = 10;
 
@@ -30,7 +28,6 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
   const species = getSpecies(route.params.speciesId);
   const samples = listSamples(referenceLibrary, species.id);
   const recordings = filterBySpecies(useStore(recordingRepository).recordings, species.id);
-  const position = useCurrentPosition();
   const [visibleCount, setVisibleCount] = useState(RECORDINGS_PER_PAGE);
 
   return (
@@ -55,14 +52,7 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
             </Row>
           </Card>
           <Banner icon="ear-hearing" title={speciesText.listenFor} message={species.listenFor} />
-          {position && isInsidePresenceGrid(position) && (
-            <Section title={speciesText.localMonths}>
-              <MonthStrip monthsPresent={getMonthsPresent(species.id, position)} />
-            </Section>
-          )}
-          <Section title={speciesText.months}>
-            <MonthStrip monthsPresent={species.monthsPresent} />
-          </Section>
+          <SpeciesMonths species={species} />
         </Column>
         <Column gap="lg">
           <Section title={speciesText.samples}>

@@ -7,17 +7,21 @@ import { AppText } from '../AppText';
 import type { BadgeProps } from '../Badge';
 import { SpeciesCard } from './SpeciesCard';
 
-type SpeciesLinkProps = { testID: string; species: Species; badge?: BadgeProps };
+type SpeciesLinkProps = {
+  testID: string;
+  species: Species;
+  badge?: BadgeProps;
+  isEmphasised?: boolean;
+};
 
 /** A card that opens Species Detail. */
-export function SpeciesLink({ testID, species, badge }: SpeciesLinkProps): ReactNode {
+export function SpeciesLink({ species, ...cardProps }: SpeciesLinkProps): ReactNode {
   const navigation = useNavigation();
   return (
     <SpeciesCard
-      testID={testID}
+      {...cardProps}
       speciesId={species.id}
       title={species.commonName}
-      badge={badge}
       accessibilityHint={speciesText.formatAbout(species.commonName)}
       onPress={() => navigation.navigate('SpeciesDetail', { speciesId: species.id })}
     >
