@@ -5,7 +5,7 @@ import { createServer } from '../server/src/server';
 const TEST_LOGIN: Credentials = { username: 'dev', password: 'yardsong-dev' };
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-export type ContributionServerOptions = {
+type ContributionServerOptions = {
   databaseUrl: string;
   /** 0 picks a free port. */
   port: number;

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import path from 'node:path';
 
 import clips from '../dev/clips/clips.json';
 import { getSpecies } from '../mobile/src/species/catalog';
+import { getStarterClipPath } from '../model/test/signals';
 import { expectBirdNetResult, findMatches, recordAndAnalyse, tapInOrder } from './test/appActions';
 import { monitorPlayback } from './test/browserState';
 import { test } from './test/fixtures';
@@ -34,7 +34,7 @@ test('a chosen file is heard as the microphone', async ({ page }) => {
       page.waitForEvent('filechooser'),
       panel.getByRole('button', { name: 'Audio file' }).click(),
     ]);
-    await fileChooser.setFiles(path.resolve(__dirname, '../dev/clips/great-blue-heron.mp3'));
+    await fileChooser.setFiles(getStarterClipPath('great-blue-heron.mp3'));
     await panel.getByText('great-blue-heron.mp3').waitFor();
   });
 

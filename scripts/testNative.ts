@@ -4,11 +4,11 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { REPOSITORY_DIRECTORY } from './bundle/runExpo';
+import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../model/paths';
 import { runCommand } from './lib/runCommand';
 import { runTool } from './native/runTool';
 
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache/native');
+const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'native');
 const VECTORS_PATH = 'watch/test/outbox-vectors.txt';
 const KOTLIN_TEST_PATHSPECS = [
   'watch/wear/src/main/java/app/yardsong/watch/outbox',
@@ -26,7 +26,7 @@ const SWIFT_TEST_PATHSPECS = ['watch/apple/Outbox', 'watch/test/swift'];
 /** Returns the files that match `pathspecs` and that git does not ignore. */
 function listSourceFiles(pathspecs: string[]): string[] {
   const args = ['ls-files', '--cached', '--others', '--exclude-standard', '--', ...pathspecs];
-  const output = execFileSync('git', args, { cwd: REPOSITORY_DIRECTORY, encoding: 'utf8' });
+  const output = execFileSync('git', args, { cwd: ROOT_DIRECTORY, encoding: 'utf8' });
   return output.trim().split('\n');
 }
 

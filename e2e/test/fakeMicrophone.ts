@@ -1,11 +1,10 @@
-import path from 'node:path';
-
 import { encodeWav } from '../../mobile/src/audio/wav';
 import { SAMPLE_RATE_HZ } from '../../mobile/src/constants/limits';
+import { getStarterClipPath } from '../../model/test/signals';
 import { writeFileAtomically } from '../../model/writeFileAtomically';
 import { createNodeAudioDecoder } from '../../scripts/lib/nodeAudioDecoder';
 
-const BIRD_CLIP_PATH = path.resolve(__dirname, '../../dev/clips/common-yellowthroat.mp3');
+const BIRD_CLIP_PATH = getStarterClipPath('common-yellowthroat.mp3');
 
 /** What Chromium's microphone delivers. 'bird' is a Common Yellowthroat. */
 export type MicrophoneInput = 'bird' | 'silence';

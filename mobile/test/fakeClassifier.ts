@@ -1,9 +1,7 @@
 import type { ClassifierOutput } from '../src/analysis/classifier';
+import { ZERO_OTHER_SOUNDS } from '../src/analysis/otherSounds';
+import { WINDOW_HOP_SEC, WINDOW_SEC } from '../src/analysis/windows';
 import type { AudioDecoder, PcmAudio } from '../src/audio/audioDecoder';
-
-const WINDOW_SEC = 3;
-const HOP_SEC = 1.5;
-const NO_OTHER_SOUNDS = { frog: 0, insect: 0, squirrel: 0, dog: 0, speech: 0, machine: 0 };
 
 /** A constant, or a function of the window's start in seconds. */
 type Probability = number | ((startSec: number) => number);
@@ -13,7 +11,7 @@ export function createFakeClassifier(audioDecoder: AudioDecoder) {
   const classifier = {
     modelVersion: 'Fake classifier',
     species: { norcar: 0.9, amerob: 0.3 } as Record<string, Probability>,
-    otherSounds: {} as Partial<typeof NO_OTHER_SOUNDS>,
+    otherSounds: {} as Partial<typeof ZERO_OTHER_SOUNDS>,
     rmsLevel: 0.05,
     isLoaded: false,
     async loadModel() {
@@ -24,11 +22,13 @@ export function createFakeClassifier(audioDecoder: AudioDecoder) {
     },
     async analyseAudio({ samples, sampleRateHz }: PcmAudio): Promise<ClassifierOutput> {
       const lastStartSec = Math.max(0, samples.length / sampleRateHz - WINDOW_SEC);
-      const windowCount = Math.floor(lastStartSec / HOP_SEC) + 1;
+      const windowCount = Math.floor(lastStartSec / WINDOW_HOP_SEC) + 1;
       return {
         speciesIds: Object.keys(classifier.species),
         confidenceThresholds: { likely: 0.4, veryLikely: 0.8 },
-        windows: Array.from({ length: windowCount }, (_, index) => buildWindow(index * HOP_SEC)),
+        windows: Array.from({ length: windowCount }, (_, index) =>
+          buildWindow(index * WINDOW_HOP_SEC),
+        ),
       };
     },
   };
@@ -40,7 +40,7 @@ export function createFakeClassifier(audioDecoder: AudioDecoder) {
       species: Float32Array.from(Object.values(classifier.species), (probability) =>
         typeof probability === 'number' ? probability : probability(startSec),
       ),
-      otherSounds: { ...NO_OTHER_SOUNDS, ...classifier.otherSounds },
+      otherSounds: { ...ZERO_OTHER_SOUNDS, ...classifier.otherSounds },
       rmsLevel: classifier.rmsLevel,
       clippedFraction: 0,
     };

@@ -2,8 +2,9 @@ import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
-export const MOBILE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'mobile');
+import { ROOT_DIRECTORY } from '../../model/paths';
+
+export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 
 const OFFLINE_ENVIRONMENT = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const MAX_OUTPUT_BYTES = 64_000_000;

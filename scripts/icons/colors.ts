@@ -85,7 +85,6 @@ export const COLORS: Record<string, string> = {
   denim: '#4a5f82',
   indigo: '#37325f',
   violet: '#7247b0',
-  purple: '#76528f',
   plum: '#644266',
   mauve: '#9f8a98',
   magenta: '#d92f7f',

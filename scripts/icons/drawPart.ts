@@ -5,7 +5,7 @@ import type { Mark } from './marks';
 export type Layer = Mark & { color: string };
 
 /** A filled outline, in canvas coordinates, with its layers clipped to it. */
-export type Part = {
+type Part = {
   id: string;
   outline: string;
   color: string;

@@ -5,7 +5,7 @@ export type Mark =
   | { style: 'patch' | 'wash' | 'appendage'; path: string }
   | { style: 'line'; path: string; width: number };
 
-export type Area = [x0: number, x1: number, y0: number, y1: number];
+type Area = [x0: number, x1: number, y0: number, y1: number];
 
 export function createPatch(path: string): Mark {
   return { style: 'patch', path };

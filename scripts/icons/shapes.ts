@@ -6,7 +6,7 @@ import { SONGBIRD_BODIES } from './songbirdBodies';
 import type { TailKind } from './tails';
 import { WATER_BODIES } from './waterBodies';
 
-export type Shape = {
+type Shape = {
   body: Body;
   /** In head coordinates, where the head's radius is 10. */
   bill: [kind: BillKind, length: number, depth: number];

@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 
-import { REPOSITORY_DIRECTORY } from '../bundle/runExpo';
+import { ROOT_DIRECTORY } from '../../model/paths';
 
 /** Runs `command` in the repository root with its output on the terminal. Throws when it fails. */
 export function runTool(command: string, args: string[]): void {
   const { error, status } = spawnSync(command, args, {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: ROOT_DIRECTORY,
     stdio: 'inherit',
   });
   if (error) {

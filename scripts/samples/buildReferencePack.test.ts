@@ -3,12 +3,11 @@ import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { ensureTestModel } from '../../model/ensureModel';
-import { ROOT_DIRECTORY } from '../../model/paths';
 import { createTemporaryDirectory } from '../../model/test/createTemporaryDirectory';
 import type { Classifier } from '../../mobile/src/analysis/classifier';
 import { rankMatches } from '../../mobile/src/analysis/rankMatches';
 import { encodeWav } from '../../mobile/src/audio/wav';
-import { createNodeAudioDecoder } from '../lib/nodeAudioDecoder';
+import { getStarterClipPath, loadSignal, renderAudio } from '../../model/test/signals';
 import { createNodeClassifier } from '../lib/nodeClassifier';
 import { buildReferencePack } from './buildReferencePack';
 import { createDownloader } from './downloader';
@@ -16,24 +15,20 @@ import { readPackManifest } from './packManifest';
 import type { SampleSource } from './sampleSources';
 import { startArchiveServer } from './test/startArchiveServer';
 
-const CLIP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/clips');
-
 let classifier: Classifier;
 let responseBodies: Record<string, Uint8Array | string>;
 
 /** Returns a WAV file of 24 s that is silent until `fileName` starts at 15 s. */
 async function buildDelayedClip(fileName: string) {
-  const clip = await createNodeAudioDecoder().decodeAudioFile(path.join(CLIP_DIRECTORY, fileName));
-  const samples = new Float32Array(24 * clip.sampleRateHz);
-  samples.set(clip.samples, 15 * clip.sampleRateHz);
-  return encodeWav({ ...clip, samples });
+  const bird = await loadSignal(getStarterClipPath(fileName), { startSec: 15 });
+  return encodeWav(renderAudio(24, [bird]));
 }
 
 beforeAll(async () => {
   classifier = createNodeClassifier(await ensureTestModel());
   responseBodies = {
     '/yellowthroat/download': await buildDelayedClip('common-yellowthroat.mp3'),
-    '/meadowlark/download': readFileSync(path.join(CLIP_DIRECTORY, 'western-meadowlark.mp3')),
+    '/meadowlark/download': readFileSync(getStarterClipPath('western-meadowlark.mp3')),
     '/wiki/Special:FilePath/Lark.wav': await buildDelayedClip('western-meadowlark.mp3'),
     '/html/download': '<html>Sign in</html>',
   };

@@ -16,7 +16,7 @@ import { extractExcerpt, findBestExcerpt } from './excerpt';
 import { type ManifestRow, writePackManifest } from './packManifest';
 import { getDownloadUrl, type SampleSource } from './sampleSources';
 
-export type PackBuildOptions = {
+type PackBuildOptions = {
   outputDirectory: string;
   classifier: Classifier;
   downloadFile: DownloadFile;

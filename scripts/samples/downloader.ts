@@ -2,7 +2,7 @@ import { setTimeout as waitMs } from 'node:timers/promises';
 
 import { formatError } from '../lib/runCommand';
 
-export type DownloadLimits = {
+type DownloadLimits = {
   /** The minimum time between two requests. A redirect counts as a request. */
   intervalMs: number;
   /** The maximum time for one request, its body included. */

@@ -2,9 +2,9 @@ import type { ClassifierOutput } from '../../mobile/src/analysis/classifier';
 import { MIN_LISTED_SCORE } from '../../mobile/src/analysis/rankMatches';
 import type { PcmAudio } from '../../mobile/src/audio/audioDecoder';
 import { normaliseLoudness } from '../../mobile/src/audio/audioLevels';
+import { MAX_REFERENCE_SAMPLE_SEC } from '../../mobile/src/constants/limits';
 import type { TimeRange } from '../../mobile/src/types/recording';
 
-const EXCERPT_SEC = 6;
 /** Removes wind and handling rumble but keeps the notes of grouse, bitterns and large owls. */
 const HIGH_PASS_HZ = 80;
 const FADE_SEC = 0.05;
@@ -22,8 +22,8 @@ export function findBestExcerpt(
   }
   const durationSec = windows[windows.length - 1].endSec;
   const candidates = windows.map((firstWindow) => {
-    const endSec = Math.min(firstWindow.startSec + EXCERPT_SEC, durationSec);
-    const startSec = Math.max(0, endSec - EXCERPT_SEC);
+    const endSec = Math.min(firstWindow.startSec + MAX_REFERENCE_SAMPLE_SEC, durationSec);
+    const startSec = Math.max(0, endSec - MAX_REFERENCE_SAMPLE_SEC);
     const score = windows
       .filter((window) => window.startSec >= startSec && window.endSec <= endSec)
       .reduce((total, { species }) => total + species[speciesIndex], 0);

@@ -12,7 +12,7 @@ import {
   readPackManifest,
 } from './packManifest';
 
-export type PackDirectories = {
+type PackDirectories = {
   /** The output of `npm run samples:build`. */
   builtDirectory: string;
   /** Used by development builds only. */

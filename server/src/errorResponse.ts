@@ -4,7 +4,7 @@ import { z } from 'zod';
 /** Matches HttpError and the errors of Fastify and its plugins. */
 const clientErrorSchema = z.object({ statusCode: z.int().min(400).max(499), message: z.string() });
 
-export type ErrorResponse = z.infer<typeof clientErrorSchema>;
+type ErrorResponse = z.infer<typeof clientErrorSchema>;
 
 /** Returns what the client is told about `error`. A server fault is logged, and not disclosed. */
 export function getErrorResponse(error: unknown, log: FastifyBaseLogger): ErrorResponse {

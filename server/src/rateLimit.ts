@@ -3,9 +3,9 @@ import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-export type RateLimit = { name: string; maxCount: number; windowSec: number };
+type RateLimit = { name: string; maxCount: number; windowSec: number };
 
-export type RateLimiter = {
+type RateLimiter = {
   /** Counts one event. Returns null within the limit, or else the seconds until it resets. */
   countEvent: (key: string) => Promise<number | null>;
   /** Reverts one `countEvent`. */

@@ -12,7 +12,7 @@ import { registerUploadRoute } from './upload/uploadRoute';
 /** The time in which a client must send a whole request: twice the app's own timeout. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
-export type ServerOptions = {
+type ServerOptions = {
   databaseUrl: string;
   logLevel: Config['LOG_LEVEL'];
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */

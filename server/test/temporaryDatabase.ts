@@ -16,7 +16,7 @@ export type TemporaryDatabase = {
  * Returns DATABASE_URL, or else the local server as the operating system's user. Linux packages
  * admit that user without a password on the Unix socket; Homebrew and Postgres.app do on TCP.
  */
-export function getDatabaseUrl(): string {
+function getDatabaseUrl(): string {
   const username = encodeURIComponent(userInfo().username);
   const socketParameter = process.platform === 'linux' ? '?host=/var/run/postgresql' : '';
   return (

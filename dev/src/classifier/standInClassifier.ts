@@ -13,7 +13,7 @@ import { SAMPLE_RATE_HZ } from '../../../mobile/src/constants/limits';
 export const STAND_IN_MODEL_VERSION =
   'Stand-in (demo birds only; the model download failed). For the real model: npm run dev -- --test-model';
 
-export type StandInClassifierOptions = {
+type StandInClassifierOptions = {
   clips: readonly { fileUri: string; speciesIds: readonly string[] }[];
   audioDecoder: AudioDecoder;
   resampler: Resampler;

@@ -10,7 +10,7 @@ const MICROPHONE_CONSTRAINTS = {
   audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false },
 };
 
-export type AudioSource = { node: AudioNode; release: () => void };
+type AudioSource = { node: AudioNode; release: () => void };
 
 export async function openMicrophoneTrack(): Promise<MediaStreamTrack> {
   const stream = await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS);

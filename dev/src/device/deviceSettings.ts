@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const DEVICE_SETTINGS_KEY = 'yardsong-preview-settings';
+const DEVICE_SETTINGS_KEY = 'yardsong-preview-settings';
 
 const permissionSchema = z.enum(['undetermined', 'granted', 'denied']).catch('undetermined');
 

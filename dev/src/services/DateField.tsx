@@ -1,12 +1,7 @@
 import type { ChangeEvent, ReactNode } from 'react';
 
+import { formatIsoDate } from '../../../mobile/src/i18n/format';
 import type { DateFieldProps } from '../../../mobile/src/types/device';
-
-/** Returns the local date as YYYY-MM-DD. */
-function formatInputValue(date: Date): string {
-  const utcMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
-  return new Date(utcMs).toISOString().slice(0, 10);
-}
 
 export function DateField({ label, value, maximumDate, onChange }: DateFieldProps): ReactNode {
   function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
@@ -25,8 +20,8 @@ export function DateField({ label, value, maximumDate, onChange }: DateFieldProp
         type="date"
         required
         min="1900-01-01"
-        max={formatInputValue(maximumDate)}
-        defaultValue={formatInputValue(value)}
+        max={formatIsoDate(maximumDate)}
+        defaultValue={formatIsoDate(value)}
         onChange={handleChange}
       />
     </label>

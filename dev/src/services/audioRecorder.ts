@@ -1,16 +1,10 @@
+import { measureLevelDb, SILENCE_DB } from '../../../mobile/src/audio/audioLevels';
 import { encodeWavHeader, encodeWavSamples } from '../../../mobile/src/audio/wav';
 import type { AudioRecorder } from '../../../mobile/src/capture/audioRecorder';
 import { SAMPLE_RATE_HZ } from '../../../mobile/src/constants/limits';
 import type { PreviewEnvironment } from '../previewEnvironment';
 import { createAudioStream } from './audioStream';
 import type { BrowserFileStorage } from './fileStorage';
-
-const SILENCE_DB = -160;
-
-function measureLevelDb(samples: Float32Array): number {
-  const power = samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length;
-  return Math.max(SILENCE_DB, 10 * Math.log10(power));
-}
 
 /** Records WAV, because Chromium has no AAC encoder. */
 export function createAudioRecorder(

@@ -18,7 +18,7 @@ const responseBodySchema = z.object({ id: z.string(), message: z.string() }).par
 
 type ResponseBody = z.infer<typeof responseBodySchema>;
 
-export type HttpContributionApiOptions = {
+type HttpContributionApiOptions = {
   baseUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   openAudioFile: (fileUri: string) => Promise<Blob>;

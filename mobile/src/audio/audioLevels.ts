@@ -1,5 +1,7 @@
 import type { PcmAudio } from './audioDecoder';
 
+/** The lowest level that a meter reports, in dBFS. */
+export const SILENCE_DB = -160;
 /** A level needs only a subset of the samples. Reading all of them would block the JS thread. */
 const MAX_SAMPLES_PER_SEGMENT = 1000;
 const LOUDNESS_SEGMENT_SEC = 0.05;
@@ -21,6 +23,12 @@ export function measureLevels(samples: Float32Array, segmentCount: number): numb
     }
     return sampleCount === 0 ? 0 : Math.sqrt(energy / sampleCount);
   });
+}
+
+/** Returns the RMS level of `samples` in dBFS. */
+export function measureLevelDb(samples: Float32Array): number {
+  const [rmsLevel] = measureLevels(samples, 1);
+  return Math.max(SILENCE_DB, 20 * Math.log10(rmsLevel));
 }
 
 /** Returns the level of the loudest 50 ms, so that the pauses between calls do not count. */

@@ -24,7 +24,7 @@ export type BackupDependencies = Pick<Services, 'fileStorage'> & {
   recordingRepository: RecordingRepository;
 };
 
-export type BackupResult = {
+type BackupResult = {
   fileUri: string;
   recordingCount: number;
   /** Recordings that were left out because their audio file is missing. */

@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { storeContribution, storeRecording } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
+import { flushPromises } from '../../test/flushPromises';
 import { launchRuntime, relaunchRuntime } from '../../test/launchRuntime';
 import { BACKUP_ACTIONS } from './backupActions';
 import { createBackup } from './createBackup';
@@ -103,7 +104,7 @@ it('analyses the recording that a cancelled restore has added', async () => {
     }
   });
   await expect(restore).rejects.toThrow('Cancelled');
-  await new Promise(setImmediate);
+  await flushPromises();
   expect(target.recordingRepository.getState().recordings).toMatchObject([{ status: 'analysed' }]);
 });
 

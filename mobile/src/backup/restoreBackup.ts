@@ -8,7 +8,7 @@ import type { BackupDependencies } from './createBackup';
 /** Screens respond to a notification with work that grows with the library. */
 const RECORDINGS_PER_NOTIFICATION = 250;
 
-export type RestoreResult = { addedCount: number; existingCount: number };
+type RestoreResult = { addedCount: number; existingCount: number };
 
 async function mergeArchive(
   { contributionRepository, fileStorage, recordingRepository }: BackupDependencies,

@@ -1,3 +1,4 @@
+import { SILENCE_DB } from '../audio/audioLevels';
 import { MAX_RECORDING_SEC } from '../constants/limits';
 import type { LocationRanking } from '../location/locationRanking';
 import { logError } from '../logging/logError';
@@ -12,7 +13,7 @@ import { saveCapture, type Capture, type SaveDependencies, type SaveOutcome } fr
 export const PROGRESS_INTERVAL_MS = 100;
 /** A tap this soon after capture started or stopped was aimed at the previous phase. */
 const TAP_DEBOUNCE_MS = 400;
-const IDLE_PROGRESS: CaptureProgress = { elapsedSec: 0, levelDb: -160 };
+const IDLE_PROGRESS: CaptureProgress = { elapsedSec: 0, levelDb: SILENCE_DB };
 
 export type CapturePhase = 'idle' | 'starting' | 'recording' | 'saving';
 

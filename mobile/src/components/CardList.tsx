@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useIsWide, usePagePadding } from '../hooks/useLayout';
+import { useBottomPadding, useIsWide, usePagePadding } from '../hooks/useLayout';
 import { createThemedStyles } from '../hooks/useTheme';
 import { spacing } from '../theme';
-import { useBottomPadding } from './Page';
 
 type CardListProps<Item> = {
   testID: string;

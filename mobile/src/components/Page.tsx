@@ -1,9 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePagePadding } from '../hooks/useLayout';
+import { useBottomPadding, usePagePadding } from '../hooks/useLayout';
 import { createThemedStyles } from '../hooks/useTheme';
 import { layout, spacing } from '../theme';
 
@@ -14,13 +12,6 @@ type PageProps = {
   footer?: ReactNode;
   children: ReactNode;
 };
-
-/** Returns the padding that clears the home indicator, unless the tab bar already does. */
-export function useBottomPadding(): number {
-  const { bottom } = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  return spacing.lg + (hasTabBar ? 0 : bottom);
-}
 
 export function Page({ testID, maxWidth, footer, children }: PageProps): ReactNode {
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { logError } from '../logging/logError';
 
-export type AsyncValue<Value> =
+type AsyncValue<Value> =
   { status: 'loading' | 'failed'; value?: undefined } | { status: 'ready'; value: Value };
 
 /** Calls `loadValue`, which must be memoised, whenever it changes. */

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,4 +24,11 @@ export function usePagePadding(maxWidth: number = layout.maxContentWidth): ViewS
     paddingVertical: spacing.lg,
     paddingHorizontal: Math.max(margin + Math.max(left, right), (width - maxWidth) / 2),
   };
+}
+
+/** Returns the padding that clears the home indicator, unless the tab bar already does. */
+export function useBottomPadding(): number {
+  const { bottom } = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return spacing.lg + (hasTabBar ? 0 : bottom);
 }

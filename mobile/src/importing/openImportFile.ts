@@ -8,7 +8,7 @@ import { ImportError, throwDamagedError } from './importError';
 import { readContainer } from './readContainer';
 import { suggestDate } from './suggestDate';
 
-export const MAX_IMPORT_SEC = 600;
+const MAX_IMPORT_SEC = 600;
 const MAX_CHANNEL_COUNT = 2;
 
 export type ImportFile = {

@@ -1,7 +1,7 @@
 import type { FileReader } from '../storage/fileStorage';
 import { ImportError } from './importError';
 
-export type Container = {
+type Container = {
   format: 'm4a' | 'mp3' | 'wav' | 'flac';
   /** When the recorder created the file, where the container states it. */
   createdAt?: Date;

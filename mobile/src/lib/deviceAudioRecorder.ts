@@ -7,6 +7,7 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { SILENCE_DB } from '../audio/audioLevels';
 import type { ActiveRecording, AudioRecorder, CaptureProgress } from '../capture/audioRecorder';
 import { SAMPLE_RATE_HZ } from '../constants/limits';
 import { logError } from '../logging/logError';
@@ -14,7 +15,6 @@ import type { Services } from '../types/services';
 import { type AudioSession, startInAudioSession } from './audioSession';
 import { createSilencingCheck, watchForStop } from './interruptions';
 
-const SILENCE_DB = -160;
 /** Android meters the peak and iOS the average power. Outdoor sound peaks about this much higher. */
 const CREST_FACTOR_DB = 10;
 /** `setInput` throws on earlier Android versions. */

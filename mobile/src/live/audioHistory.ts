@@ -5,7 +5,7 @@ import type { TimeRange } from '../types/recording';
  * The most recent samples of a stream, at the stream's own rate. Only contiguous ranges are
  * resampled later, because a filter that restarted at each buffer would click at every join.
  */
-export type AudioHistory = {
+type AudioHistory = {
   /** A buffer at another sample rate discards the earlier samples. */
   appendBuffer: (buffer: PcmAudio) => void;
   /** Returns the range that is held, in seconds since the start of the stream. */

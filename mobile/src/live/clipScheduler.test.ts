@@ -1,5 +1,5 @@
+import { flushPromises } from '../../test/flushPromises';
 import { createClipScheduler } from './clipScheduler';
-import { flushPromises } from './test/streamAudio';
 
 function createScheduler(getResult = () => Promise.resolve()) {
   const ranges = [];

@@ -4,7 +4,7 @@ import type { TimeRange } from '../types/recording';
 import { createAudioHistory } from './audioHistory';
 
 /** Five windows: a whole song, and the three windows that a score averages. */
-export const CLIP_SEC = 9;
+const CLIP_SEC = 9;
 
 /** The newest window of the stream and the audio before it, from 3 s to `CLIP_SEC` in all. */
 export type LiveClip = TimeRange & { audio: PcmAudio; createdAt: string };

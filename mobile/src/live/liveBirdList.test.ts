@@ -1,7 +1,8 @@
 import { decodeWav } from '../../test/fakeAudio';
+import { flushPromises } from '../../test/flushPromises';
 import { launchRuntime } from '../../test/launchRuntime';
 import { createLiveSession } from './liveSession';
-import { flushPromises, streamAudio } from './test/streamAudio';
+import { streamAudio } from './test/streamAudio';
 
 const MIAMI = { lat: 25.8, lon: -80.2 };
 

@@ -1,6 +1,7 @@
+import { flushPromises } from '../../test/flushPromises';
 import { launchRuntime } from '../../test/launchRuntime';
 import { createLiveSession } from './liveSession';
-import { flushPromises, streamAudio } from './test/streamAudio';
+import { streamAudio } from './test/streamAudio';
 
 let runtime;
 let session;

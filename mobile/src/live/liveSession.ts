@@ -1,6 +1,6 @@
 import { getDurationSec } from '../analysis/windows';
 import type { PcmAudio } from '../audio/audioDecoder';
-import { measureLevels } from '../audio/audioLevels';
+import { measureLevelDb, SILENCE_DB } from '../audio/audioLevels';
 import type { CaptureProgress } from '../capture/audioRecorder';
 import type { CaptureReadiness } from '../capture/captureReadiness';
 import type { MicrophoneLock } from '../capture/microphoneLock';
@@ -38,8 +38,6 @@ type Dependencies = BirdListDependencies &
     microphoneLock: MicrophoneLock;
   };
 
-const MIN_LEVEL_DB = -160;
-
 export function isStopped(phase: LivePhase): phase is StopReason {
   return phase !== 'starting' && phase !== 'listening';
 }
@@ -48,7 +46,7 @@ export function createLiveSession(dependencies: Dependencies): LiveSession {
   const { appLifecycle, audioStream, classifier, wakeLock } = dependencies;
   const { captureReadiness, locationRanking, microphoneLock } = dependencies;
   const phase = createStore<LivePhase>('starting');
-  const progress = createStore<CaptureProgress>({ elapsedSec: 0, levelDb: MIN_LEVEL_DB });
+  const progress = createStore<CaptureProgress>({ elapsedSec: 0, levelDb: SILENCE_DB });
   const birdList = createLiveBirdList(dependencies);
   // A stop that is requested during a start takes effect after it.
   const runSerially = createSerialQueue();
@@ -71,10 +69,9 @@ export function createLiveSession(dependencies: Dependencies): LiveSession {
   }
 
   function publishProgress(buffer: PcmAudio): void {
-    const [rmsLevel] = measureLevels(buffer.samples, 1);
     progress.setState({
       elapsedSec: progress.getState().elapsedSec + getDurationSec(buffer),
-      levelDb: Math.max(MIN_LEVEL_DB, 20 * Math.log10(rmsLevel)),
+      levelDb: measureLevelDb(buffer.samples),
     });
   }
 

@@ -1,5 +1,6 @@
 import { normaliseLoudness } from '../audio/audioLevels';
 import { encodeWav } from '../audio/wav';
+import { MAX_REFERENCE_SAMPLE_SEC } from '../constants/limits';
 import { joinFacts } from '../i18n/format';
 import { playbackText } from '../i18n/playbackText';
 import type { RecordingRepository } from '../recordings/recordingRepository';
@@ -8,8 +9,6 @@ import type { Services } from '../types/services';
 import type { ReferenceLibrary, ReferenceSample, SampleKind } from '../types/species';
 import type { Clip } from './playbackController';
 
-/** The length of the longest reference sample. */
-const EXCERPT_SEC = 6;
 const KIND_ORDER: SampleKind[] = ['song', 'call', 'unknown'];
 
 /** A recording or a reference sample, as a play control sees it. */
@@ -61,7 +60,10 @@ export function createNormalisedClip(
   startSec: number,
 ): Clip {
   async function writeExcerpt(): Promise<string> {
-    const timeRange = { startSec, endSec: Math.min(startSec + EXCERPT_SEC, track.durationSec) };
+    const timeRange = {
+      startSec,
+      endSec: Math.min(startSec + MAX_REFERENCE_SAMPLE_SEC, track.durationSec),
+    };
     const audio = await audioDecoder.decodeAudioFile(await track.getFileUri(), timeRange);
     const excerptUri = fileStorage.getTemporaryUri(`excerpt-${track.id}.wav`);
     await fileStorage.writeFile(excerptUri, encodeWav(normaliseLoudness(audio)));

@@ -93,23 +93,19 @@ function getRank(species: Species, queryWords: string[]): number {
 }
 
 /**
- * Returns the `candidates` whose common, scientific or former name matches `query`, best match
+ * Returns the species whose common, scientific or former name matches `query`, best match
  * first. Among equal matches, backyard species come first. A blank `query` matches all, in order.
  */
-export function searchSpecies(
-  query: string,
-  candidates: readonly Species[] = ALL_SPECIES,
-): Species[] {
+export function searchSpecies(query: string): Species[] {
   const queryWords = splitIntoWords(query);
   if (queryWords.length === 0) {
-    return [...candidates];
+    return [...ALL_SPECIES];
   }
-  return candidates
-    .map((species) => ({
-      species,
-      rank: getRank(species, queryWords),
-      habitatRank: species.habitatGroup === 'backyard' ? 0 : 1,
-    }))
+  return ALL_SPECIES.map((species) => ({
+    species,
+    rank: getRank(species, queryWords),
+    habitatRank: species.habitatGroup === 'backyard' ? 0 : 1,
+  }))
     .filter(({ rank }) => rank < Infinity)
     .sort((left, right) => left.rank - right.rank || left.habitatRank - right.habitatRank)
     .map(({ species }) => species);

@@ -1,4 +1,4 @@
-export type RunSerially = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunSerially = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that starts each task after the previous one has settled. */
 export function createSerialQueue(): RunSerially {

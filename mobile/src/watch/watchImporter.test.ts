@@ -1,6 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { createFakeServices } from '../../test/fakeServices';
+import { flushPromises } from '../../test/flushPromises';
 import { launchRuntime } from '../../test/launchRuntime';
 import { pairFakeWatch, RECORDED_AT } from './test/fakeWatch';
 
@@ -43,7 +42,7 @@ describe('a file that arrives while the app runs', () => {
 
   async function deliverFile(file) {
     watch.deliverFile(file);
-    await setImmediate();
+    await flushPromises();
     return file;
   }
 
@@ -53,7 +52,7 @@ describe('a file that arrives while the app runs', () => {
 
   async function returnToForeground() {
     services.appLifecycle.setVisibility('foreground');
-    await setImmediate();
+    await flushPromises();
   }
 
   it('is pending, with the id, time and duration that the watch gave it', async () => {

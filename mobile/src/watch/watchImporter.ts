@@ -5,7 +5,7 @@ import { createSerialQueue } from '../state/serialQueue';
 import type { Services } from '../types/services';
 import { parseWatchFileName, type WatchFile } from './watchFileName';
 
-export type WatchImporter = {
+type WatchImporter = {
   /** Moves each complete file into the library as a pending recording. Never rejects. */
   importInbox: () => Promise<void>;
   stopImporter: () => void;

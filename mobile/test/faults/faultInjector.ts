@@ -1,3 +1,5 @@
+import { flushPromises } from '../flushPromises';
+
 /**
  * `Before` and `After` refer to the moment at which the call takes effect. `rejectAfter` is real:
  * on iOS, AsyncStorage keeps a value whose write failed, and stores it with the next write.
@@ -19,10 +21,6 @@ type PendingCall = {
   resolve: (result: unknown) => void;
   reject: (error: Error) => void;
 };
-
-export function flushMicrotasks() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 function getFaultKind(fault: Fault | undefined, callIndex: number) {
   const isRemainingCall = fault?.kind === 'rejectRemaining' && callIndex > fault.callIndex;
@@ -64,7 +62,7 @@ export function createFaultInjector() {
   ) {
     const callNames: string[] = [];
     for (let callIndex = 0; ; callIndex += 1) {
-      await flushMicrotasks();
+      await flushPromises();
       await onBeforeCall(callIndex);
       if (isIdle()) {
         return { callNames, hasExited: false };

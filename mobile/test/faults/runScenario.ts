@@ -1,17 +1,13 @@
 import { startAppRuntime } from '../../src/runtime/appRuntime';
 import { createFakeServices } from '../fakeServices';
+import { flushPromises } from '../flushPromises';
 import { createEnvironment, type Environment } from './environment';
-import {
-  createFaultInjector,
-  flushMicrotasks,
-  type Fault,
-  type FaultInjector,
-} from './faultInjector';
+import { createFaultInjector, type Fault, type FaultInjector } from './faultInjector';
 import { listViolations } from './invariants';
 import { OPERATIONS, type Context, type Operation } from './operations';
 
 /** Operations that run concurrently until the app is idle or its process exits. */
-export type Step = {
+type Step = {
   /** Starts a new process, as does any step after an exit. The operations overlap its launch. */
   isLaunch?: boolean;
   operations?: Operation[];
@@ -90,7 +86,7 @@ function createSimulation() {
         if (runtime && (injector.isIdle() || callIndex >= (operation.startCallIndex ?? 0))) {
           waitingOperations.delete(operation);
           void trackTask(OPERATIONS[operation.name](getContext(), operation));
-          await flushMicrotasks();
+          await flushPromises();
         }
       }
     }

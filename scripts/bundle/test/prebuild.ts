@@ -2,7 +2,8 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { REPOSITORY_DIRECTORY, runExpo } from '../runExpo';
+import { ROOT_DIRECTORY } from '../../../model/paths';
+import { runExpo } from '../runExpo';
 
 const COPIED_PATH = /^($|package\.json$|(mobile|watch)($|\/))/;
 const SKIPPED_PATH =
@@ -17,15 +18,15 @@ export async function prebuildTemporaryCopy(environment: Record<string, string> 
   const projectDirectory = path.join(rootDirectory, 'mobile');
   const removeCopy = () => rm(rootDirectory, { recursive: true });
   try {
-    await cp(REPOSITORY_DIRECTORY, rootDirectory, {
+    await cp(ROOT_DIRECTORY, rootDirectory, {
       recursive: true,
       filter: (sourcePath) => {
-        const relativePath = path.relative(REPOSITORY_DIRECTORY, sourcePath);
+        const relativePath = path.relative(ROOT_DIRECTORY, sourcePath);
         return COPIED_PATH.test(relativePath) && !SKIPPED_PATH.test(relativePath);
       },
     });
     await symlink(
-      path.join(REPOSITORY_DIRECTORY, 'node_modules'),
+      path.join(ROOT_DIRECTORY, 'node_modules'),
       path.join(rootDirectory, 'node_modules'),
     );
     await runExpo('cli', ['prebuild', '--no-install'], { projectDirectory, environment });

@@ -27,7 +27,7 @@ const FORMATS = {
   'float WAV': { Container: WavOutputFormat, encoding: { codec: 'pcm-f32' } },
 } as const;
 
-export type FileFormat = keyof typeof FORMATS;
+type FileFormat = keyof typeof FORMATS;
 
 export const FILE_FORMATS = Object.keys(FORMATS) as FileFormat[];
 

@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 
 import { createRateLimiter } from '../rateLimit';
 
-export type SignInAttempt = { clientKey: string; username: string };
+type SignInAttempt = { clientKey: string; username: string };
 
 type SignInLimit = { name: string; maxCount: number; getKey: (attempt: SignInAttempt) => string };
 
@@ -20,7 +20,7 @@ const SIGN_IN_LIMITS: SignInLimit[] = [
   { name: 'signInAccount', maxCount: 50, getKey: ({ username }) => username },
 ];
 
-export type SignInThrottle = {
+type SignInThrottle = {
   /** Returns null when the attempt may proceed, or else the seconds until the next one may. */
   countAttempt: (attempt: SignInAttempt) => Promise<number | null>;
   /** Attempts are counted before verification, so parallel ones count. A success is refunded. */

@@ -30,7 +30,7 @@ type MatchView = {
 };
 
 /** A contribution with the text that its row in the list shows. */
-export type RowView = StoredContribution & {
+type RowView = StoredContribution & {
   status: ContributionStatus;
   statusLabel: string;
   speciesName: string | null;

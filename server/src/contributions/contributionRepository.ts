@@ -4,9 +4,9 @@ import { MIN_CONFIDENT_SCORE } from '../../../mobile/src/analysis/rankMatches';
 import type { AudioFormat } from '../../../mobile/src/audio/audioFormat';
 import type { Upload, UploadFields } from '../upload/uploadRules';
 
-export type StoredAudio = { format: AudioFormat; content: Buffer };
+type StoredAudio = { format: AudioFormat; content: Buffer };
 
-export type InstallSummary = {
+type InstallSummary = {
   contributionCount: number;
   contributorNames: string[];
   archiveNumbers: string[];

@@ -2,7 +2,7 @@
 // It faces right in a 200 x 200 box, with its feet at (110, 190).
 import { PALETTE } from './palette';
 
-export type WrenLayer = { d: string; fill: string; stroke?: string; strokeWidth?: number };
+type WrenLayer = { d: string; fill: string; stroke?: string; strokeWidth?: number };
 
 export type WrenPose = {
   eye: 'open' | 'closed' | 'worried';

@@ -1,14 +1,8 @@
 import type { FakeServices } from '../../../test/fakeServices';
+import { flushPromises } from '../../../test/flushPromises';
 
-export const STREAM_RATE_HZ = 100;
+const STREAM_RATE_HZ = 100;
 const BUFFER_SEC = 0.5;
-
-/** Uses a real timer, which also runs while Jest's timers are fake. */
-const { setImmediate } = globalThis;
-
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** Streams `durationSec` of audio, in whose windows the classifier finds `species`. */
 export async function streamAudio(
