@@ -22,7 +22,7 @@ function connectToFakeServer() {
   return { baseUrl: 'https://fake.invalid', ...createFakeContributionServer() };
 }
 
-function uploadTo({ baseUrl, fetch }, fields, audio = TONE_M4A) {
+function uploadToServer({ baseUrl, fetch }, fields, audio = TONE_M4A) {
   const openAudioFile = async () => new Blob([audio]);
   return createHttpContributionApi({ baseUrl, fetch, openAudioFile }).uploadContribution(
     fields,
@@ -45,26 +45,30 @@ describe.each([
       analysis: buildAnalysis({ hasSpeech: true }),
     });
 
-    expect(await uploadTo(server, fields)).toEqual({ outcome: 'sent' });
+    expect(await uploadToServer(server, fields)).toEqual({ outcome: 'sent' });
     expect(await server.listRecords()).toMatchObject([fields]);
   });
 
   it('accepts optional fields that are undefined', async () => {
     const fields = buildFields({ contributorName: undefined, lat: undefined, lon: undefined });
 
-    expect(await uploadTo(connectToServer(), fields)).toEqual({ outcome: 'sent' });
+    expect(await uploadToServer(connectToServer(), fields)).toEqual({ outcome: 'sent' });
   });
 
   it('identifies the format by content, not by file name', async () => {
     const server = connectToServer();
 
-    await uploadTo(server, buildFields(), buildWav());
+    await uploadToServer(server, buildFields(), buildWav());
 
     expect(await server.listRecords()).toMatchObject([{ audioFormat: 'wav' }]);
   });
 
   it('accepts a file of exactly the size limit', async () => {
-    const result = await uploadTo(connectToServer(), buildFields(), buildWav(MAX_AUDIO_BYTES));
+    const result = await uploadToServer(
+      connectToServer(),
+      buildFields(),
+      buildWav(MAX_AUDIO_BYTES),
+    );
 
     expect(result).toEqual({ outcome: 'sent' });
   });
@@ -74,9 +78,9 @@ describe.each([
     async (archiveConsent) => {
       const server = connectToServer();
       const fields = buildFields({ archiveConsent });
-      await uploadTo(server, fields);
+      await uploadToServer(server, fields);
 
-      const result = await uploadTo(server, { ...fields, archiveConsent: !archiveConsent });
+      const result = await uploadToServer(server, { ...fields, archiveConsent: !archiveConsent });
 
       expect(result).toEqual({ outcome: 'sent' });
       expect(await server.listRecords()).toMatchObject([{ archiveConsent }]);
@@ -91,8 +95,8 @@ describe.each([
       throw new TypeError('Network request failed');
     }
 
-    const firstResult = await uploadTo({ ...server, fetch: fetchAndLoseResponse }, fields);
-    const retryResult = await uploadTo(server, fields);
+    const firstResult = await uploadToServer({ ...server, fetch: fetchAndLoseResponse }, fields);
+    const retryResult = await uploadToServer(server, fields);
 
     expect([firstResult.outcome, retryResult.outcome]).toEqual(['unreachable', 'sent']);
     expect(await server.listRecords()).toHaveLength(1);
@@ -107,7 +111,7 @@ describe.each([
   ])('reports "%s" and stores nothing', async (expectedMessage, overrides, audio) => {
     const server = connectToServer();
 
-    const result = await uploadTo(server, buildFields(overrides), audio);
+    const result = await uploadToServer(server, buildFields(overrides), audio);
 
     expect(result).toEqual({
       outcome: 'rejected',

@@ -32,7 +32,7 @@ export function pressTestId(testId: string) {
   return pressElement(screen.getByTestId(testId));
 }
 
-export async function recordFor(durationSec: number) {
+export async function recordAudio(durationSec: number) {
   await pressButton('Start or stop recording');
   await advanceTime(durationSec * 1000);
   await pressButton('Start or stop recording');

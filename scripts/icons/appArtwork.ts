@@ -31,14 +31,14 @@ function drawDisc(radius: number, color: string): string {
 /** Android tints a themed icon by its alpha channel alone, so the outlines become gaps. */
 function drawMonochromeLogo(): string {
   const [legs] = LOGO_LAYERS;
-  const stencil = drawLogo((color) => {
+  const maskShapes = drawLogo((color) => {
     if (color === 'none') {
       return color;
     }
     return color === PALETTE.outline || color === PALETTE.bark ? 'black' : 'white';
   });
   const legsPath = `<path transform="${LOGO_TRANSFORM}" d="${legs.d}" stroke="white" stroke-width="6" stroke-linecap="round"/>`;
-  return `<mask id="logo">${stencil}${legsPath}</mask><circle r="150" mask="url(#logo)"/>`;
+  return `<mask id="logo">${maskShapes}${legsPath}</mask><circle r="150" mask="url(#logo)"/>`;
 }
 
 /** Renders `content`, whose origin is the centre of the canvas. */

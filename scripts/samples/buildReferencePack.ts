@@ -12,7 +12,7 @@ import { createNodeResampler } from '../lib/nodeClassifier';
 import { formatError } from '../lib/runCommand';
 import type { DownloadFile } from './downloader';
 import { encodeM4a } from './encodeM4a';
-import { extractExcerpt, findBestExcerpt } from './excerpt';
+import { extractExcerpt, findSpeciesExcerpt } from './excerpt';
 import { type ManifestRow, writePackManifest } from './packManifest';
 import { getDownloadUrl, type SampleSource } from './sampleSources';
 
@@ -57,7 +57,7 @@ async function ensureSample(source: SampleSource, options: PackBuildOptions): Pr
   if (!existsSync(filePath)) {
     const audio = await downloadAudio(source, options);
     const output = await options.classifier.analyseAudio(audio);
-    const excerpt = extractExcerpt(audio, findBestExcerpt(output, source.species_id));
+    const excerpt = extractExcerpt(audio, findSpeciesExcerpt(output, source.species_id));
     await writeFileAtomically(filePath, await encodeM4a(excerpt));
   }
   const { durationSec } = await audioDecoder.readAudioInfo(filePath);

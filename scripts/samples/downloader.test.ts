@@ -1,4 +1,4 @@
-import { setTimeout as waitMs } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createDownloader, type DownloadFile } from './downloader';
@@ -35,13 +35,13 @@ describe('createDownloader', () => {
     const { url } = await startRedirectServer();
     const clock = vi.spyOn(performance, 'now').mockReturnValue(5000);
     onTestFinished(() => clock.mockRestore());
-    vi.mocked(waitMs).mockClear();
+    vi.mocked(sleep).mockClear();
     const downloadFile = createDownloader();
 
     await downloadFile(url);
     await downloadFile(`${url}/file`);
 
-    expect(vi.mocked(waitMs).mock.calls).toEqual([[0], [1000], [1000]]);
+    expect(vi.mocked(sleep).mock.calls).toEqual([[0], [1000], [1000]]);
   });
 
   it('rejects a redirect loop', async () => {

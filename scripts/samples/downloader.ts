@@ -1,4 +1,4 @@
-import { setTimeout as waitMs } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { formatError } from '../lib/runCommand';
 
@@ -49,7 +49,7 @@ export function createDownloader(limits: Partial<DownloadLimits> = {}): Download
     if (failureCount >= maxHostFailureCount) {
       throw new Error(`skipped after ${failureCount} consecutive failures of ${url.host}`);
     }
-    await waitMs(Math.max(0, nextRequestMs - performance.now()));
+    await sleep(Math.max(0, nextRequestMs - performance.now()));
     nextRequestMs = performance.now() + intervalMs;
 
     // Incremented first, because fetch rejects on a connection error or a timeout.

@@ -4,7 +4,7 @@ import type { ClassifierOutput } from '../../mobile/src/analysis/classifier';
 import { splitIntoWindows } from '../../mobile/src/analysis/windows';
 import { measureLoudness } from '../../mobile/src/audio/audioLevels';
 import { SAMPLE_RATE_HZ } from '../../mobile/src/constants/limits';
-import { extractExcerpt, findBestExcerpt } from './excerpt';
+import { extractExcerpt, findSpeciesExcerpt } from './excerpt';
 
 /** `probabilities` maps the start of a window to its probability of amerob. */
 function buildOutput(durationSec: number, probabilities: Record<number, number>) {
@@ -35,27 +35,27 @@ function measureMagnitude(samples: Float32Array, frequencyHz: number) {
   );
 }
 
-describe('findBestExcerpt', () => {
+describe('findSpeciesExcerpt', () => {
   it('prefers sustained song to a single stronger window', () => {
     const output = buildOutput(30, { 3: 0.99, 15: 0.7, 16.5: 0.7, 18: 0.7 });
 
-    expect(findBestExcerpt(output, 'amerob')).toEqual({ startSec: 15, endSec: 21 });
+    expect(findSpeciesExcerpt(output, 'amerob')).toEqual({ startSec: 15, endSec: 21 });
   });
 
   it('returns a full 6 s for a call in the last window', () => {
     const output = buildOutput(19, { 16: 0.9 });
 
-    expect(findBestExcerpt(output, 'amerob')).toEqual({ startSec: 13, endSec: 19 });
+    expect(findSpeciesExcerpt(output, 'amerob')).toEqual({ startSec: 13, endSec: 19 });
   });
 
   it('returns the whole of a recording shorter than 6 s', () => {
     const output = buildOutput(2, { 0: 0.9 });
 
-    expect(findBestExcerpt(output, 'amerob')).toEqual({ startSec: 0, endSec: 2 });
+    expect(findSpeciesExcerpt(output, 'amerob')).toEqual({ startSec: 0, endSec: 2 });
   });
 
   it('throws when the species is not detected', () => {
-    expect(() => findBestExcerpt(buildOutput(9, { 0: 0.01 }), 'amerob')).toThrow('for amerob');
+    expect(() => findSpeciesExcerpt(buildOutput(9, { 0: 0.01 }), 'amerob')).toThrow('for amerob');
   });
 });
 

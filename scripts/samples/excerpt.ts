@@ -12,7 +12,7 @@ const FADE_SEC = 0.05;
 const MAX_PEAK = 0.9;
 
 /** Returns the 6 s whose windows have the highest total probability of `speciesId`. */
-export function findBestExcerpt(
+export function findSpeciesExcerpt(
   { speciesIds, windows }: ClassifierOutput,
   speciesId: string,
 ): TimeRange {

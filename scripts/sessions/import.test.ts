@@ -36,7 +36,7 @@ beforeAll(async () => {
 afterAll(() => runtime.stopRuntime());
 
 /** The file has no extension, so only its content can decide the format. */
-async function importAndAnalyse(bytes) {
+async function importAndAnalyseFile(bytes) {
   const session = createImportSession(runtime);
   setPickedFile(runtime, bytes, 'Garden');
   await session.chooseFile();
@@ -61,7 +61,7 @@ describe.each(FILE_FORMATS)('a Common Yellowthroat imported as %s', (format) => 
       const audio = await runtime.resampler.resampleAudio(clip, sampleRateHz);
 
       expectYellowthroat(
-        await importAndAnalyse(await encodeAudioFile(audio, format, channelCount)),
+        await importAndAnalyseFile(await encodeAudioFile(audio, format, channelCount)),
       );
     },
   );
@@ -71,7 +71,7 @@ describe('an import', () => {
   it('keeps the 30 s of a long file in which the bird sings', async () => {
     const bird = await loadSignal(YELLOWTHROAT_PATH, { startSec: 43 });
 
-    const recording = await importAndAnalyse(
+    const recording = await importAndAnalyseFile(
       encodeWav(renderAudio(80, [bird, createNoise(0.003)])),
     );
 
@@ -82,7 +82,7 @@ describe('an import', () => {
   it('attenuates an 18 kHz tone by 60 dB instead of aliasing it to 4 kHz', async () => {
     const tone = renderAudio(3, [createTone(18_000, 0.5)], 96_000);
 
-    const recording = await importAndAnalyse(encodeWav(tone));
+    const recording = await importAndAnalyseFile(encodeWav(tone));
 
     const fileUri = runtime.recordingRepository.getAudioUri(recording);
     const { samples } = await runtime.audioDecoder.decodeAudioFile(fileUri);

@@ -14,7 +14,7 @@ export const OUTBOX_URI = 'file:///watch-outbox';
 
 export type SaveOutcome = 'saved' | 'tooShort' | 'empty';
 
-type CaptureFacts = Pick<WatchFile, 'id' | 'recordedAtMs' | 'durationMs'>;
+type CaptureMetadata = Pick<WatchFile, 'id' | 'recordedAtMs' | 'durationMs'>;
 
 /** The recordings that the phone has not acknowledged, as in Outbox.swift and Outbox.kt. */
 export type Outbox = {
@@ -22,7 +22,7 @@ export type Outbox = {
   listFileNames: () => Promise<string[]>;
   isFull: () => Promise<boolean>;
   /** Moves the file at `captureUri` into the outbox, or deletes it when it is too short or empty. */
-  addRecording: (captureUri: string, facts: CaptureFacts) => Promise<SaveOutcome>;
+  addRecording: (captureUri: string, metadata: CaptureMetadata) => Promise<SaveOutcome>;
   /** Returns the files never sent or whose acknowledgement is overdue, and marks them as sent. */
   takeDueFileNames: (nowMs: number) => Promise<string[]>;
   /** Does nothing when `fileName` is not in the outbox. */
@@ -48,16 +48,16 @@ export function createOutbox(fileStorage: FileStorage): Outbox {
   return {
     listFileNames,
     isFull: async () => (await listFileNames()).length >= MAX_WAITING_COUNT,
-    async addRecording(captureUri, facts) {
+    async addRecording(captureUri, metadata) {
       const sizeBytes = (await fileStorage.getFileInfo(captureUri))?.sizeBytes ?? 0;
-      const isTooShort = facts.durationMs < MIN_RECORDING_SEC * 1000;
+      const isTooShort = metadata.durationMs < MIN_RECORDING_SEC * 1000;
       if (isTooShort || sizeBytes === 0) {
         await fileStorage.deleteFile(captureUri);
         return isTooShort ? 'tooShort' : 'empty';
       }
       const fileName = formatWatchFileName({
-        ...facts,
-        durationMs: Math.min(facts.durationMs, MAX_RECORDING_SEC * 1000),
+        ...metadata,
+        durationMs: Math.min(metadata.durationMs, MAX_RECORDING_SEC * 1000),
         sizeBytes,
         format: getAudioFormat(captureUri),
       });

@@ -24,7 +24,7 @@ beforeEach(() => {
 
 afterEach(() => vi.useRealTimers());
 
-async function recordFor(durationSec) {
+async function recordAudio(durationSec) {
   await recorder.startRecording();
   await vi.advanceTimersByTimeAsync(durationSec * 1000);
   await recorder.stopRecording();
@@ -35,7 +35,7 @@ function listInbox() {
 }
 
 it('reports a recording under 3 s as too short', async () => {
-  await recordFor(2);
+  await recordAudio(2);
   expect(recorder.getState()).toEqual({ notice: 'tooShort' });
 });
 
@@ -53,20 +53,20 @@ it('reports a microphone that does not start', async () => {
 
 it('does not start with 20 recordings waiting', async () => {
   for (let count = 0; count < 20; count += 1) {
-    await recordFor(3);
+    await recordAudio(3);
   }
   await recorder.startRecording();
   expect(audioRecorder.isRecording).toBe(false);
 });
 
 it('sends nothing while the phone is unreachable', async () => {
-  await recordFor(5);
+  await recordAudio(5);
   expect(await listInbox()).toEqual([]);
 });
 
 it('counts a delivered file as waiting until the phone acknowledges it', async () => {
   isReachable = true;
-  await recordFor(5);
+  await recordAudio(5);
   expect(connection.outboxState.getState().waitingCount).toBe(1);
 
   connection.inbox.acknowledgeFile((await listInbox())[0]);

@@ -65,8 +65,8 @@ export function createWatchRecorder(
     capture = null;
     clearInterval(timer);
     const durationMs = Math.round(activeRecording.readProgress().elapsedSec * 1000);
-    const facts = { id: crypto.randomUUID(), recordedAtMs, durationMs };
-    const outcome = await outbox.addRecording(await activeRecording.stop(), facts);
+    const metadata = { id: crypto.randomUUID(), recordedAtMs, durationMs };
+    const outcome = await outbox.addRecording(await activeRecording.stop(), metadata);
     store.setState({ notice: outcome === 'empty' ? 'failed' : outcome });
     await sendDueFiles();
   }

@@ -7,7 +7,7 @@ const FIELDS = {
   recordedAt: '2026-05-04T10:30:00.000Z',
 };
 
-function uploadWith(options) {
+function uploadWithOptions(options) {
   return createHttpContributionApi({
     baseUrl: 'https://server.invalid',
     openAudioFile: async () => new Blob(['audio']),
@@ -34,13 +34,13 @@ describe('uploadContribution', () => {
   it('is sent on a 201 with the same id', async () => {
     const fetch = createFetch(201, JSON.stringify({ id: FIELDS.id }));
 
-    expect(await uploadWith({ fetch })).toEqual({ outcome: 'sent' });
+    expect(await uploadWithOptions({ fetch })).toEqual({ outcome: 'sent' });
   });
 
   it('accepts a baseUrl with a trailing slash', async () => {
     const fetch = createFetch(201, '');
 
-    await uploadWith({ fetch, baseUrl: 'https://server.invalid/api/' });
+    await uploadWithOptions({ fetch, baseUrl: 'https://server.invalid/api/' });
 
     expect(fetch.mock.calls[0][0]).toBe('https://server.invalid/api/contributions');
   });
@@ -48,7 +48,7 @@ describe('uploadContribution', () => {
   it('does not follow a redirect with the recording', async () => {
     const fetch = createFetch(201, '');
 
-    await uploadWith({ fetch });
+    await uploadWithOptions({ fetch });
 
     expect(fetch.mock.calls[0][1].redirect).toBe('error');
   });
@@ -60,7 +60,7 @@ describe('uploadContribution', () => {
     ['a 201 has another id', 201, JSON.stringify({ id: FIELDS.installId })],
     ['a 201 has no object', 201, 'null'],
   ])('is unreachable when %s', async (_name, status, body) => {
-    expect(await uploadWith({ fetch: createFetch(status, body) })).toEqual({
+    expect(await uploadWithOptions({ fetch: createFetch(status, body) })).toEqual({
       outcome: 'unreachable',
     });
   });
@@ -68,26 +68,28 @@ describe('uploadContribution', () => {
   it('is unreachable when there is no route to the server', async () => {
     const fetch = jest.fn().mockRejectedValue(new Error('fetch failed: No route to host'));
 
-    expect(await uploadWith({ fetch })).toEqual({ outcome: 'unreachable' });
+    expect(await uploadWithOptions({ fetch })).toEqual({ outcome: 'unreachable' });
   });
 
   it("is rejected on a 4xx, with the server's message", async () => {
     const fetch = createFetch(400, JSON.stringify({ message: 'id must be a UUID' }));
 
-    expect(await uploadWith({ fetch })).toEqual({
+    expect(await uploadWithOptions({ fetch })).toEqual({
       outcome: 'rejected',
       message: "The server didn't accept this recording (error 400). id must be a UUID",
     });
   });
 
   it("leaves a proxy's HTML out of the message", async () => {
-    const { message } = await uploadWith({ fetch: createFetch(413, '<html>Too large</html>') });
+    const { message } = await uploadWithOptions({
+      fetch: createFetch(413, '<html>Too large</html>'),
+    });
 
     expect(message).toBe("The server didn't accept this recording (error 413).");
   });
 
   it('is retryable on a 5xx', async () => {
-    expect((await uploadWith({ fetch: createFetch(503, '') })).outcome).toBe('retryable');
+    expect((await uploadWithOptions({ fetch: createFetch(503, '') })).outcome).toBe('retryable');
   });
 
   it.each([
@@ -99,7 +101,7 @@ describe('uploadContribution', () => {
   ])('is retryable when the %s takes 30 s', async (_name, fetch) => {
     jest.useFakeTimers();
     const onResult = jest.fn();
-    uploadWith({ fetch }).then(onResult);
+    uploadWithOptions({ fetch }).then(onResult);
 
     await jest.advanceTimersByTimeAsync(29_999);
     expect(onResult).not.toHaveBeenCalled();
@@ -118,7 +120,7 @@ describe('uploadContribution', () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const fetch = jest.fn();
 
-    expect((await uploadWith({ fetch, openAudioFile })).outcome).toBe('rejected');
+    expect((await uploadWithOptions({ fetch, openAudioFile })).outcome).toBe('rejected');
     expect(fetch).not.toHaveBeenCalled();
   });
 });

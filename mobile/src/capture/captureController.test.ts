@@ -15,14 +15,14 @@ beforeEach(async () => {
   runtime.captureController.subscribeToOutcomes(({ type }) => outcomes.push(type));
 });
 
-async function tapAndWait(durationSec = 0) {
+async function tapRecordButton(durationSec = 0) {
   await runtime.captureController.toggleCapture();
   await jest.advanceTimersByTimeAsync(durationSec * 1000);
 }
 
-async function recordFor(durationSec) {
-  await tapAndWait(durationSec);
-  await tapAndWait();
+async function recordAudio(durationSec) {
+  await tapRecordButton(durationSec);
+  await tapRecordButton();
 }
 
 function getRecordings() {
@@ -31,17 +31,17 @@ function getRecordings() {
 
 describe('duration limits', () => {
   it('saves a recording of exactly 3 s', async () => {
-    await recordFor(3);
+    await recordAudio(3);
     expect(getRecordings()).toMatchObject([{ durationSec: 3, source: 'phone' }]);
   });
 
   it('leaves no file for a recording under 3 s', async () => {
-    await recordFor(2.9);
+    await recordAudio(2.9);
     expect(services.disk.files.size).toBe(0);
   });
 
   it('ignores a tap that coincides with the 30 s limit', async () => {
-    await recordFor(30);
+    await recordAudio(30);
     expect(getRecordings()).toHaveLength(1);
     expect(services.audioRecorder.isRecording).toBe(false);
   });
@@ -49,19 +49,19 @@ describe('duration limits', () => {
 
 describe('double taps', () => {
   it('keeps recording after a double tap on start', async () => {
-    await recordFor(0.15);
+    await recordAudio(0.15);
     expect(services.audioRecorder.isRecording).toBe(true);
   });
 
   it('starts one recorder when the second tap arrives during startup', async () => {
     jest.spyOn(services.audioRecorder, 'startRecording');
-    await Promise.all([tapAndWait(), tapAndWait()]);
+    await Promise.all([tapRecordButton(), tapRecordButton()]);
     expect(services.audioRecorder.startRecording).toHaveBeenCalledTimes(1);
   });
 
   it('starts no second recording after a double tap on stop', async () => {
-    await recordFor(5);
-    await tapAndWait(30);
+    await recordAudio(5);
+    await tapRecordButton(30);
     expect(outcomes).toEqual(['saved']);
   });
 });
@@ -70,26 +70,26 @@ describe.each([
   ['a lost microphone', () => services.audioRecorder.interruptRecording()],
   ['backgrounding', () => services.appLifecycle.setVisibility('background')],
 ])('%s', (_name, interruptCapture) => {
-  async function interruptAt(durationSec) {
-    await tapAndWait(durationSec);
+  async function interruptCaptureAfter(durationSec) {
+    await tapRecordButton(durationSec);
     interruptCapture();
     await jest.advanceTimersByTimeAsync(1000);
   }
 
   it('saves and analyses the first 8 s', async () => {
-    await interruptAt(8);
+    await interruptCaptureAfter(8);
     expect(getRecordings()).toMatchObject([{ durationSec: 8, status: 'analysed' }]);
   });
 
   it('reports 2 s as too short', async () => {
-    await interruptAt(2);
+    await interruptCaptureAfter(2);
     expect(outcomes).toEqual(['tooShort']);
   });
 
   it('allows the next recording', async () => {
-    await interruptAt(8);
+    await interruptCaptureAfter(8);
     services.appLifecycle.setVisibility('foreground');
-    await recordFor(5);
+    await recordAudio(5);
     expect(outcomes).toEqual(['saved', 'saved']);
   });
 });
@@ -107,7 +107,7 @@ describe('failures', () => {
     ],
   ])('keeps no entry and no file when %s', async (_name, injectFault) => {
     injectFault();
-    await recordFor(5);
+    await recordAudio(5);
     expect(outcomes).toEqual(['saveFailed']);
     expect([...services.disk.values.keys()].sort()).toEqual(['formatVersion', 'settings']);
     expect(services.disk.files.size).toBe(0);
@@ -115,8 +115,8 @@ describe('failures', () => {
 
   it('allows the next recording after the recorder failed to start', async () => {
     jest.spyOn(services.audioRecorder, 'startRecording').mockRejectedValueOnce(new Error('busy'));
-    await tapAndWait();
-    await recordFor(5);
+    await tapRecordButton();
+    await recordAudio(5);
     expect(outcomes).toEqual(['startFailed', 'saved']);
   });
 });
@@ -128,22 +128,22 @@ describe('device resources', () => {
   }
 
   it('holds the microphone, wake lock and location request during capture', async () => {
-    await tapAndWait(1);
+    await tapRecordButton(1);
     expect(getActiveResources()).toEqual([true, true, true]);
   });
 
   it('releases the microphone, wake lock and location request after stop', async () => {
-    await recordFor(5);
+    await recordAudio(5);
     expect(getActiveResources()).toEqual([false, false, false]);
   });
 
   it('loads the model before stop', async () => {
-    await tapAndWait(1);
+    await tapRecordButton(1);
     expect(services.classifier.isLoaded).toBe(true);
   });
 
   it('gives haptic feedback on start and on stop', async () => {
-    await recordFor(5);
+    await recordAudio(5);
     expect(services.device.hapticEvents).toEqual(['captureStart', 'captureStop']);
   });
 });
@@ -151,19 +151,19 @@ describe('device resources', () => {
 describe('location', () => {
   it('stores the position that arrives during capture', async () => {
     services.locationProvider.position = { lat: 42.4, lon: -76.5 };
-    await recordFor(5);
+    await recordAudio(5);
     expect(getRecordings()).toMatchObject([{ lat: 42.4, lon: -76.5 }]);
   });
 
   it('stores no coordinates without a position fix', async () => {
-    await recordFor(5);
+    await recordAudio(5);
     expect(getRecordings()[0]).not.toHaveProperty('lat');
   });
 
   it('stores no coordinates when the setting is off', async () => {
     services.locationProvider.position = { lat: 42.4, lon: -76.5 };
     await runtime.settingsStore.updateSettings({ useLocation: false });
-    await recordFor(5);
+    await recordAudio(5);
     expect(getRecordings()[0]).not.toHaveProperty('lat');
   });
 });

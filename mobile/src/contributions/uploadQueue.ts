@@ -44,7 +44,7 @@ export function startUploadQueue(dependencies: Dependencies): UploadQueue {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  /** Spares the upload in progress: if it succeeds, the user has to see that it was sent. */
+  /** Excludes the upload in progress: if it succeeds, the user has to see that it was sent. */
   function isOrphaned({ id, recordingId, state }: Contribution): boolean {
     return (
       state !== 'sent' &&
@@ -102,8 +102,14 @@ export function startUploadQueue(dependencies: Dependencies): UploadQueue {
     await removeOrphanedContributions();
     while (!isStopped && recordingRepository.getState().status === 'ready') {
       const { contributions } = contributionRepository.getState();
-      const due = contributions.find((candidate) => getUploadDelayMs(candidate, Date.now()) === 0);
-      if (!due || !(await connectivityMonitor.isOnline()) || !(await attemptUpload(due.id))) {
+      const dueContribution = contributions.find(
+        (candidate) => getUploadDelayMs(candidate, Date.now()) === 0,
+      );
+      if (
+        !dueContribution ||
+        !(await connectivityMonitor.isOnline()) ||
+        !(await attemptUpload(dueContribution.id))
+      ) {
         return;
       }
     }

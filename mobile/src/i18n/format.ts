@@ -79,7 +79,7 @@ export function formatPosition({ lat, lon }: { lat: number; lon: number }): stri
   return `${latitude}, ${longitude}`;
 }
 
-/** Joins the facts of one line of secondary text. */
-export function joinFacts(...facts: (string | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+/** Joins the labels of one line of secondary text. */
+export function joinLabels(...labels: (string | undefined)[]): string {
+  return labels.filter(Boolean).join(' · ');
 }

@@ -67,7 +67,7 @@ describe('the connected devices, before Android 13', () => {
     ['a Bluetooth device for calls only', [BLUETOOTH_SCO], 'loudspeaker'],
     ['a wired headset and a Bluetooth device', [WIRED_HEADSET, BLUETOOTH_A2DP], 'bluetooth'],
     ['a wired headset and HDMI', [WIRED_HEADSET, HDMI], 'loudspeaker'],
-  ])('with %s attached', (_name, types, expectedKind) => {
+  ])('are classified with %s attached', (_name, types, expectedKind) => {
     expect(classifyTypes([EARPIECE, SPEAKER, TELEPHONY, ...types], false).kind).toBe(expectedKind);
   });
 });

@@ -2,18 +2,18 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppLifecycle, AppVisibility } from '../types/device';
 
-function toVisibility(appState: AppStateStatus): AppVisibility {
+function convertToVisibility(appState: AppStateStatus): AppVisibility {
   return appState === 'background' ? 'background' : 'foreground';
 }
 
 export function createDeviceAppLifecycle(): AppLifecycle {
   return {
-    getVisibility: () => toVisibility(AppState.currentState),
+    getVisibility: () => convertToVisibility(AppState.currentState),
     subscribe: (listener) => {
-      let visibility = toVisibility(AppState.currentState);
+      let visibility = convertToVisibility(AppState.currentState);
       const subscription = AppState.addEventListener('change', (appState) => {
-        if (toVisibility(appState) !== visibility) {
-          visibility = toVisibility(appState);
+        if (convertToVisibility(appState) !== visibility) {
+          visibility = convertToVisibility(appState);
           listener(visibility);
         }
       });

@@ -29,7 +29,7 @@ const recorder = createDeviceAudioRecorder({
 });
 const onInterrupted = jest.fn();
 
-async function recordFor(durationSec) {
+async function recordAudio(durationSec) {
   const recording = await recorder.startRecording(onInterrupted);
   jest.advanceTimersByTime(durationSec * 1000);
   return recording;
@@ -48,7 +48,7 @@ describe('a running recording', () => {
   afterEach(() => recording.stop());
 
   it('is mono 22.05 kHz AAC without noise suppression', async () => {
-    recording = await recordFor(1);
+    recording = await recordAudio(1);
 
     expect(audioSystem.recorders[0].options).toMatchObject({
       extension: '.m4a',
@@ -64,7 +64,7 @@ describe('a running recording', () => {
   it('uses the built-in microphone when earbuds are connected', async () => {
     audioSystem.inputs.push({ uid: '2', name: 'Earbuds', type: 'BluetoothHFP' });
 
-    recording = await recordFor(1);
+    recording = await recordAudio(1);
 
     expect(audioSystem.recorders[0].inputUid).toBe(BUILT_IN_MICROPHONE.uid);
   });
@@ -72,25 +72,25 @@ describe('a running recording', () => {
   it('starts on Android 9, which cannot select an input', async () => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(28);
 
-    recording = await recordFor(1);
+    recording = await recordAudio(1);
 
     expect(isMicrophoneOpen()).toBe(true);
   });
 
   it('leaves the speakerphone off', async () => {
-    recording = await recordFor(1);
+    recording = await recordAudio(1);
 
     expect(audioSystem.isSpeakerphoneOn).toBe(false);
   });
 
   it('reports the elapsed time, and the same level on both platforms', async () => {
-    recording = await recordFor(4);
+    recording = await recordAudio(4);
 
     expect(recording.readProgress()).toEqual({ elapsedSec: 4, levelDb: -30 });
   });
 
   it('continues in the inactive app state', async () => {
-    recording = await recordFor(1);
+    recording = await recordAudio(1);
 
     setAppState('inactive');
     jest.advanceTimersByTime(1000);
@@ -101,14 +101,14 @@ describe('a running recording', () => {
   it("continues when it silences another app's capture", async () => {
     openCaptureSession(true);
 
-    recording = await recordFor(1);
+    recording = await recordAudio(1);
 
     expect(onInterrupted).not.toHaveBeenCalled();
   });
 
   if (!IS_IOS) {
     it('continues after a brief silencing', async () => {
-      recording = await recordFor(1);
+      recording = await recordAudio(1);
 
       beginCall();
       jest.advanceTimersByTime(100);
@@ -120,7 +120,7 @@ describe('a running recording', () => {
   }
 
   it('reports a call once', async () => {
-    recording = await recordFor(8);
+    recording = await recordAudio(8);
 
     beginCall();
     jest.advanceTimersByTime(1000);
@@ -129,7 +129,7 @@ describe('a running recording', () => {
   });
 
   it('keeps its elapsed time after a call', async () => {
-    recording = await recordFor(8);
+    recording = await recordAudio(8);
 
     beginCall();
     jest.advanceTimersByTime(5000);
@@ -138,7 +138,7 @@ describe('a running recording', () => {
   });
 
   it('reports backgrounding without waiting for a timer', async () => {
-    recording = await recordFor(2);
+    recording = await recordAudio(2);
 
     enterBackground();
 
@@ -146,7 +146,7 @@ describe('a running recording', () => {
   });
 
   it('reports a media server failure', async () => {
-    recording = await recordFor(8);
+    recording = await recordAudio(8);
 
     audioSystem.recorders[0].failMediaServer();
     jest.advanceTimersByTime(100);
@@ -155,12 +155,12 @@ describe('a running recording', () => {
   });
 
   it('works after another app took the microphone from the previous one', async () => {
-    const previousRecording = await recordFor(4);
+    const previousRecording = await recordAudio(4);
     beginCall();
     await previousRecording.stop();
     endCall();
 
-    recording = await recordFor(5);
+    recording = await recordAudio(5);
 
     expect(recording.readProgress().elapsedSec).toBe(5);
   });
@@ -168,7 +168,7 @@ describe('a running recording', () => {
 
 describe('stop', () => {
   it('returns the file of an interrupted recording', async () => {
-    const recording = await recordFor(8);
+    const recording = await recordAudio(8);
     beginCall();
 
     const fileUri = await recording.stop();
@@ -177,21 +177,21 @@ describe('stop', () => {
   });
 
   it('returns the original file after a media server failure', async () => {
-    const recording = await recordFor(8);
+    const recording = await recordAudio(8);
     audioSystem.recorders[0].failMediaServer();
 
     expect(await recording.stop()).toMatch(/recording-0\.m4a$/);
   });
 
   it('returns a different file for each recording', async () => {
-    const firstUri = await (await recordFor(3)).stop();
-    const secondUri = await (await recordFor(3)).stop();
+    const firstUri = await (await recordAudio(3)).stop();
+    const secondUri = await (await recordAudio(3)).stop();
 
     expect(secondUri).not.toBe(firstUri);
   });
 
   it('leaves no microphone, audio session or timer active', async () => {
-    await (await recordFor(5)).stop();
+    await (await recordAudio(5)).stop();
 
     expect(isMicrophoneOpen()).toBe(false);
     expect(audioSystem.isSessionActive).toBe(false);
@@ -199,7 +199,7 @@ describe('stop', () => {
   });
 
   it('keeps the progress readable', async () => {
-    const recording = await recordFor(5);
+    const recording = await recordAudio(5);
 
     await recording.stop();
 
@@ -207,7 +207,7 @@ describe('stop', () => {
   });
 
   it('is not reported as an interruption', async () => {
-    const stopping = (await recordFor(5)).stop();
+    const stopping = (await recordAudio(5)).stop();
 
     jest.advanceTimersByTime(1000);
     await stopping;
@@ -216,7 +216,7 @@ describe('stop', () => {
   });
 
   it('rejects and leaves no file when the disk is full', async () => {
-    const recording = await recordFor(5);
+    const recording = await recordAudio(5);
     fileSystem.availableBytes = 0;
 
     await expect(recording.stop()).rejects.toThrow('no audio samples');
@@ -224,7 +224,7 @@ describe('stop', () => {
   });
 
   it('releases the microphone when the native call rejects', async () => {
-    const recording = await recordFor(5);
+    const recording = await recordAudio(5);
     audioSystem.permissionStatus = 'denied';
 
     await expect(recording.stop()).rejects.toThrow('permission');

@@ -17,7 +17,7 @@ function startStream() {
   return createDeviceAudioStream().startStream(onBuffer, onInterrupted);
 }
 
-function streamFor(durationSec) {
+function streamAudio(durationSec) {
   for (let index = 0; index < durationSec * 10; index += 1) {
     audioSystem.streams[0].emitBuffer([0]);
     jest.advanceTimersByTime(100);
@@ -52,7 +52,7 @@ it('takes the first channel of a buffer that is not mono', async () => {
 it('reports no interruption while buffers arrive', async () => {
   await startStream();
 
-  streamFor(60);
+  streamAudio(60);
 
   expect(onInterrupted).not.toHaveBeenCalled();
 });
@@ -61,7 +61,7 @@ it('reports a call once', async () => {
   await startStream();
 
   beginCall();
-  streamFor(5);
+  streamAudio(5);
 
   expect(onInterrupted).toHaveBeenCalledTimes(1);
 });

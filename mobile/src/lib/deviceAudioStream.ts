@@ -9,7 +9,7 @@ import { createSilencingCheck, POLL_INTERVAL_MS, watchForStop } from './interrup
 /** A buffer is due every 100 ms. An interrupted iOS stream just stops delivering them. */
 const BUFFER_TIMEOUT_MS = 1500;
 
-function toPcmAudio({ data, channels, sampleRate }: AudioStreamBuffer): PcmAudio {
+function convertToPcmAudio({ data, channels, sampleRate }: AudioStreamBuffer): PcmAudio {
   // When iOS cannot convert to mono, `data` starts with the whole first channel.
   const frameCount = data.byteLength / Float32Array.BYTES_PER_ELEMENT / channels;
   return { samples: new Float32Array(data, 0, frameCount), sampleRateHz: sampleRate };
@@ -33,7 +33,7 @@ async function startNativeStream(
   let pollsSinceBuffer = 0;
   const subscription = stream.addListener('audioStreamBuffer', (buffer) => {
     pollsSinceBuffer = 0;
-    onBuffer(toPcmAudio(buffer));
+    onBuffer(convertToPcmAudio(buffer));
   });
   session.addCleanup(() => subscription.remove());
 

@@ -81,7 +81,7 @@ async function writeFile(fileUri: string, bytes: Uint8Array): Promise<void> {
   }
 }
 
-/** Spares the rest of the cache directory, where expo-asset keeps the model on Android. */
+/** Keeps the rest of the cache directory, where expo-asset keeps the model on Android. */
 async function deleteTemporaryFiles(): Promise<void> {
   for (const directoryName of [TEMPORARY_DIRECTORY, ...RECORDER_DIRECTORIES]) {
     await deleteIfPresent(Paths.join(Paths.cache, directoryName));

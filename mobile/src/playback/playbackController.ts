@@ -82,7 +82,7 @@ export function createPlaybackController(dependencies: Dependencies): PlaybackCo
     );
   }
 
-  function stopIfTooLoud(session: Session): void {
+  function enforceVolumeLimit(session: Session): void {
     if (session.output && session.output.volume > readAllowedVolume(session)) {
       stopPlayback();
     }
@@ -92,9 +92,9 @@ export function createPlaybackController(dependencies: Dependencies): PlaybackCo
     return [
       outputRouteMonitor.subscribe((route) => {
         session.announcedRoute = route;
-        stopIfTooLoud(session);
+        enforceVolumeLimit(session);
       }),
-      settingsStore.subscribe(() => stopIfTooLoud(session)),
+      settingsStore.subscribe(() => enforceVolumeLimit(session)),
       microphoneLock.subscribe(stopPlayback),
       appLifecycle.subscribe((visibility) => {
         if (visibility === 'background') {

@@ -1,7 +1,7 @@
 import { normaliseLoudness } from '../audio/audioLevels';
 import { encodeWav } from '../audio/wav';
 import { MAX_REFERENCE_SAMPLE_SEC } from '../constants/limits';
-import { joinFacts } from '../i18n/format';
+import { joinLabels } from '../i18n/format';
 import { playbackText } from '../i18n/playbackText';
 import type { RecordingRepository } from '../recordings/recordingRepository';
 import type { Recording } from '../types/recording';
@@ -40,7 +40,7 @@ export function createSampleTrack(library: ReferenceLibrary, sample: ReferenceSa
   return {
     id: sample.id,
     title: playbackText.formatSampleTitle(playbackText.sampleKinds[sample.kind]),
-    caption: joinFacts(sample.recordist, sample.license, source),
+    caption: joinLabels(sample.recordist, sample.license, source),
     durationSec: sample.durationSec,
     getFileUri: () => library.getSampleUri(sample),
   };

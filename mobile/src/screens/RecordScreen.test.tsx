@@ -2,12 +2,18 @@ import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../../test/fakeServices';
-import { advanceTime, pressButton, pressTestId, recordFor, renderApp } from '../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTestId,
+  recordAudio,
+  renderApp,
+} from '../../test/renderApp';
 import * as captureOutcomes from '../hooks/useCaptureOutcomes';
 
 it('Acceptance check 1: a 10 s offline recording gives ranked matches and a Library row', async () => {
   await renderApp();
-  await recordFor(10);
+  await recordAudio(10);
   const matchIds = screen.getAllByTestId(/^match\./).map(({ props }) => props.testID);
   expect(matchIds).toEqual(['match.norcar', 'match.amerob']);
 
@@ -18,7 +24,7 @@ it('Acceptance check 1: a 10 s offline recording gives ranked matches and a Libr
 
 it('Acceptance check 2: a 2 s recording is discarded with a toast', async () => {
   await renderApp();
-  await recordFor(2);
+  await recordAudio(2);
   expect(screen.getByTestId('toast')).toHaveTextContent('Recording too short');
 
   await pressTestId('tab.library');
@@ -35,7 +41,7 @@ it('Acceptance check 3: capture stops at 30 s and Results opens', async () => {
 it('Acceptance check 4: silence gives "No confident match" with tips', async () => {
   const { classifier } = await renderApp();
   classifier.species = { norcar: 0 };
-  await recordFor(10);
+  await recordAudio(10);
   expect(screen.getByText('No confident match')).toBeOnTheScreen();
   expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
 });
@@ -67,7 +73,7 @@ it('announces nothing to a screen reader during capture', async () => {
 it('shows an error when the save fails', async () => {
   const { fileStorage } = await renderApp();
   jest.spyOn(fileStorage, 'moveFile').mockRejectedValue(new Error('Disk full'));
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByTestId('toast')).toHaveTextContent(/couldn't save that recording/);
 });
 

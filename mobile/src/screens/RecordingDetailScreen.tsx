@@ -8,7 +8,7 @@ import { RecordingPlayer } from '../components/playback/RecordingPlayer';
 import { ConfirmedSpecies } from '../components/recording/ConfirmedSpecies';
 import { DeletedRecordingPage } from '../components/recording/DeletedRecordingPage';
 import { DeleteSheet } from '../components/recording/DeleteSheet';
-import { RecordingFacts } from '../components/recording/RecordingFacts';
+import { RecordingMetadata } from '../components/recording/RecordingMetadata';
 import { AnalysisOutcome } from '../components/results/AnalysisOutcome';
 import { ModelCredit } from '../components/results/ModelCredit';
 import { Section } from '../components/Section';
@@ -52,7 +52,7 @@ export function RecordingDetailScreen({
     <Page testID="recordingDetail.screen">
       <Panes>
         <Column gap="md">
-          <RecordingFacts recording={recording} />
+          <RecordingMetadata recording={recording} />
           <RecordingPlayer recording={recording} />
           {confirmedSpeciesId !== undefined && (
             <ConfirmedSpecies recordingId={recordingId} speciesId={confirmedSpeciesId} />

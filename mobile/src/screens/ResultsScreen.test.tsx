@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, recordFor, renderApp } from '../../test/renderApp';
+import { advanceTime, pressButton, recordAudio, renderApp } from '../../test/renderApp';
 
 let services;
 
@@ -9,14 +9,14 @@ beforeEach(async () => {
 });
 
 it('shows the names and the confidence of a match', async () => {
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByTestId('match.norcar')).toHaveTextContent(
     /Northern Cardinal.*Cardinalis cardinalis.*Very likely/,
   );
 });
 
 it('opens Species Detail from a match', async () => {
-  await recordFor(5);
+  await recordAudio(5);
   await pressButton('About American Robin');
   expect(screen.getByTestId('speciesDetail.screen')).toHaveTextContent(/Turdus migratorius/);
 });
@@ -26,25 +26,25 @@ it('labels a species heard at another time as another bird', async () => {
     norcar: (startSec) => (startSec < 4 ? 0.9 : 0),
     blujay: (startSec) => (startSec >= 12 ? 0.8 : 0),
   };
-  await recordFor(20);
+  await recordAudio(20);
   expect(screen.getByText('Another bird, at 0:12')).toBeOnTheScreen();
 });
 
 it('labels a weaker guess for the same sound as a rival', async () => {
   services.classifier.species = { norcar: 0.7, pyrrhu: 0.1 };
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByText('Same sound as Northern Cardinal')).toBeOnTheScreen();
 });
 
 it('names the non-bird sound when nothing matches', async () => {
   Object.assign(services.classifier, { species: { norcar: 0 }, otherSounds: { frog: 0.9 } });
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByText(/more like a frog/)).toBeOnTheScreen();
 });
 
 it('keeps guesses under 0.2 collapsed until asked', async () => {
   services.classifier.species = { norcar: 0.1 };
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.queryByTestId('match.norcar')).toBeNull();
   await pressButton(/Show our weak guesses/);
   expect(screen.getByTestId('match.norcar')).toBeOnTheScreen();
@@ -52,24 +52,24 @@ it('keeps guesses under 0.2 collapsed until asked', async () => {
 
 it('reports a corrupt file as failed and keeps it', async () => {
   services.audioRecorder.buildFileBytes = () => Uint8Array.of(1, 2, 3);
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByText("We couldn't analyse this recording")).toBeOnTheScreen();
   expect(services.disk.files.size).toBe(1);
 });
 
 it('does not offer location ranking again after "Not now"', async () => {
-  await recordFor(5);
+  await recordAudio(5);
   await pressButton('Not now');
   await pressButton(/Record another/);
   await advanceTime(1000);
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByTestId('results.screen')).not.toHaveTextContent(/Use my location/);
 });
 
 it('ranks again by location when the offer is accepted', async () => {
   services.classifier.species = { cacwre: 0.9 };
   services.locationProvider.position = { lat: 42.4, lon: -76.5 };
-  await recordFor(5);
+  await recordAudio(5);
   await pressButton('Use my location');
   expect(screen.getByTestId('match.cacwre')).toHaveTextContent(/Unusual here this month/);
 });

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { storeRecording, storeSettings } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
-import { advanceTime, pressButton, pressTestId, recordFor, renderApp } from '../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTestId,
+  recordAudio,
+  renderApp,
+} from '../../test/renderApp';
 
 let services;
 
@@ -27,7 +33,7 @@ it('Acceptance check 9: a denied location reverts the toggle, and analysis still
   expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
 
   await pressTestId('tab.record');
-  await recordFor(5);
+  await recordAudio(5);
   expect(screen.getByTestId('match.norcar')).toBeOnTheScreen();
 });
 

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../test/fakeServices';
 import { launchRuntime } from '../../test/launchRuntime';
 import { shareRecording } from './shareRecording';
 
-async function shareStored(overrides) {
+async function shareStoredRecording(overrides) {
   const services = createFakeServices();
   const recording = storeRecording(services.disk, overrides);
   await shareRecording(await launchRuntime(services), recording);
@@ -11,23 +11,25 @@ async function shareStored(overrides) {
 }
 
 it('names the confirmed species in the caption', async () => {
-  const { caption } = await shareStored({ confirmedSpeciesId: 'blujay' });
+  const { caption } = await shareStoredRecording({ confirmedSpeciesId: 'blujay' });
   expect(caption).toBe('Recorded May 14, 2026, possibly Blue Jay');
 });
 
 it('omits a weak guess from the caption', async () => {
-  const { caption } = await shareStored({ matches: [buildMatch({ score: 0.19 })] });
+  const { caption } = await shareStoredRecording({ matches: [buildMatch({ score: 0.19 })] });
   expect(caption).toBe('Recorded May 14, 2026');
 });
 
 it('gives a WAV file the extension and type of WAV', async () => {
-  expect(await shareStored({ source: 'import', confirmedSpeciesId: 'coohaw' })).toMatchObject({
+  expect(
+    await shareStoredRecording({ source: 'import', confirmedSpeciesId: 'coohaw' }),
+  ).toMatchObject({
     fileUri: 'file:///temporary/Yardsong-Coopers-Hawk-May-14-2026.wav',
     mimeType: 'audio/wav',
   });
 });
 
 it('shares no coordinates', async () => {
-  const sharedFile = await shareStored({ lat: 42.44, lon: -76.55 });
+  const sharedFile = await shareStoredRecording({ lat: 42.44, lon: -76.55 });
   expect(JSON.stringify(sharedFile)).not.toMatch(/42|76/);
 });

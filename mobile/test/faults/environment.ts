@@ -47,11 +47,11 @@ function createEmptyEnvironment() {
   };
 }
 
-export function buildWatchCopy({ facts, audio }: ExpectedRecording): WatchCopy {
+export function buildWatchCopy({ metadata, audio }: ExpectedRecording): WatchCopy {
   const fileName = formatWatchFileName({
-    id: facts.id,
-    recordedAtMs: Date.parse(facts.createdAt),
-    durationMs: facts.durationSec * 1000,
+    id: metadata.id,
+    recordedAtMs: Date.parse(metadata.createdAt),
+    durationMs: metadata.durationSec * 1000,
     sizeBytes: audio.length,
     format: 'm4a',
   });

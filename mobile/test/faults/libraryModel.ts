@@ -14,7 +14,7 @@ type Write = { stepIndex: number; values: ModelValues; isAcknowledged: boolean }
 
 export type ExpectedRecording = {
   /** Immutable fields. They identify the recording, since the app chooses the id of a capture. */
-  facts: Partial<Recording>;
+  metadata: Partial<Recording>;
   audio: Uint8Array;
   writes: Write[];
 };
@@ -47,17 +47,17 @@ export function createLibraryModel() {
     recordings,
     startStep: () => void (stepIndex += 1),
     /** Gives the recording audio that no other recording has. */
-    addRecording(facts: Partial<Recording>, durationSec = facts.durationSec) {
+    addRecording(metadata: Partial<Recording>, durationSec = metadata.durationSec) {
       const audio = buildAudioBytes(durationSec, (recordings.length + 1) / 1000);
-      const expected: ExpectedRecording = { facts, audio, writes: [] };
+      const expected: ExpectedRecording = { metadata, audio, writes: [] };
       const values = { note: undefined, confirmedSpeciesId: undefined, archiveConsent: undefined };
       addWrite(expected, values, true);
       recordings.push(expected);
       return expected;
     },
     findRecording: (recording: Recording) =>
-      recordings.find(({ facts }) =>
-        Object.entries(facts).every(([field, value]) => recording[field] === value),
+      recordings.find(({ metadata }) =>
+        Object.entries(metadata).every(([field, value]) => recording[field] === value),
       ),
     allowValues: (expected: ExpectedRecording, values: ModelValues) =>
       addWrite(expected, values, false),

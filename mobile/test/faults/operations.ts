@@ -139,7 +139,7 @@ export const OPERATIONS = {
     disk.files.set(fileUri, bytes);
     runtime.device.pickedFile = { fileUri, name: 'backup.zip', sizeBytes: bytes.length };
     const missingRecordings = [...backupRecords.keys()].filter(
-      ({ facts }) => !runtime.recordingRepository.getRecording(facts.id),
+      ({ metadata }) => !runtime.recordingRepository.getRecording(metadata.id),
     );
     backupRecords.forEach(({ contribution }, expected) =>
       model.allowValues(expected, {

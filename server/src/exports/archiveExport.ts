@@ -47,7 +47,7 @@ function buildBatchRow(recording: ExportedRecording, file: string): BatchRow {
 
 /**
  * Returns the first channel as a new WAV file. Only samples are copied, because the tags of an
- * imported file can hold an exact location.
+ * uploaded file can hold an exact location.
  */
 async function convertToWav(content: Uint8Array): Promise<Uint8Array> {
   const { channelData, sampleRate } = await decodeAudio(content);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../context/RuntimeContext';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { formatTime, joinFacts } from '../../i18n/format';
+import { formatTime, joinLabels } from '../../i18n/format';
 import { liveText } from '../../i18n/liveText';
 import { resultsText } from '../../i18n/resultsText';
 import type { ClipStatus, LiveBird, LiveBirdList } from '../../live/liveBirdList';
@@ -53,7 +53,7 @@ export const LiveBirdCard = memo(function LiveBirdCard(props: LiveBirdCardProps)
         title={commonName}
         // Independent of the singing, because a screen reader speaks a label that changes.
         aria-label={`${commonName}. ${liveText.clipStatuses[clipStatus]}`}
-        accessibilityHint={joinFacts(confidenceLabel, isUnusual ? resultsText.unusual : undefined)}
+        accessibilityHint={joinLabels(confidenceLabel, isUnusual ? resultsText.unusual : undefined)}
         onPress={() => void saveClip()}
         footer={
           // A control of its own, so that a double tap on the card does not pause the session.
@@ -69,7 +69,7 @@ export const LiveBirdCard = memo(function LiveBirdCard(props: LiveBirdCardProps)
         }
       >
         <AppText variant={isSinging ? 'label' : 'secondary'}>
-          {joinFacts(confidenceLabel, isSinging ? liveText.singing : formatTime(lastHeardAt))}
+          {joinLabels(confidenceLabel, isSinging ? liveText.singing : formatTime(lastHeardAt))}
         </AppText>
         {isUnusual && <Badge tone="warning" label={resultsText.unusual} />}
         <Row gap="xs">

@@ -49,7 +49,7 @@ export function UnsavedBirdsGuard({ session }: { session: LiveSession }): ReactN
     navigation.dispatch(action);
   }
 
-  async function saveAndExit(): Promise<void> {
+  async function saveClipsAndExit(): Promise<void> {
     setBlockedExit(null);
     await Promise.all(unsavedBirds.map(({ speciesId }) => birdList.saveClip(speciesId)));
     // After a failure the screen stays open, and the cards show what was not saved.
@@ -65,7 +65,7 @@ export function UnsavedBirdsGuard({ session }: { session: LiveSession }): ReactN
         testID="live.saveAndLeave"
         icon="tray-arrow-down"
         label={liveText.saveAndLeave}
-        onPress={() => void saveAndExit()}
+        onPress={() => void saveClipsAndExit()}
       />
       <Button
         testID="live.leave"

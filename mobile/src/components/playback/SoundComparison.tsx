@@ -26,7 +26,7 @@ export function SoundComparison({ recording, speciesId }: SoundComparisonProps):
   const match = findMatch(recording, speciesId);
   const bestStartSec = match?.bestStartSec ?? 0;
 
-  function playBoth(): void {
+  function playBothClips(): void {
     void playbackController.playClips([
       createNormalisedClip(runtime, recordingTrack, bestStartSec),
       createNormalisedClip(runtime, tracks[0], 0),
@@ -46,7 +46,7 @@ export function SoundComparison({ recording, speciesId }: SoundComparisonProps):
           variant="tonal"
           icon={isPlayingBoth ? 'stop' : 'swap-vertical'}
           label={isPlayingBoth ? speciesText.stopBoth : speciesText.playBoth}
-          onPress={isPlayingBoth ? playbackController.stopPlayback : playBoth}
+          onPress={isPlayingBoth ? playbackController.stopPlayback : playBothClips}
         />
       )}
       <TrackPlayer

@@ -24,7 +24,7 @@ export function TrackPlayer(props: TrackPlayerProps): ReactNode {
   const { playbackController } = useRuntime();
   const isPlaying = useStoreSelector(playbackController, (state) => state?.trackId === track.id);
 
-  function playFrom(positionSec: number): void {
+  function playFromPosition(positionSec: number): void {
     void playbackController.playClips([createClip(track, positionSec)]);
   }
 
@@ -39,9 +39,14 @@ export function TrackPlayer(props: TrackPlayerProps): ReactNode {
           testID={`${testID}.play`}
           title={track.title}
           isPlaying={isPlaying}
-          onPress={isPlaying ? playbackController.stopPlayback : () => playFrom(startSec)}
+          onPress={isPlaying ? playbackController.stopPlayback : () => playFromPosition(startSec)}
         />
-        <AmplitudeStrip key={track.id} track={track} highlights={highlights} onSeek={playFrom} />
+        <AmplitudeStrip
+          key={track.id}
+          track={track}
+          highlights={highlights}
+          onSeek={playFromPosition}
+        />
       </Row>
       {track.caption !== undefined && <AppText variant="credit">{track.caption}</AppText>}
     </Card>

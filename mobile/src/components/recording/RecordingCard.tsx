@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { formatDateTime, formatDuration, joinFacts } from '../../i18n/format';
+import { formatDateTime, formatDuration, joinLabels } from '../../i18n/format';
 import { recordingText } from '../../i18n/recordingText';
 import { findPrimarySpecies, hasConfidentMatch } from '../../recordings/recordingSummary';
 import type { Recording, RecordingSource } from '../../types/recording';
@@ -48,7 +48,7 @@ export function RecordingCard({ recording, ...touchableProps }: RecordingCardPro
         <Row gap="xs">
           <Icon name={SOURCE_ICONS[source]} size={15} color="secondary" />
           <AppText variant="secondary">
-            {joinFacts(recordingText.sources[source], formatDuration(durationSec))}
+            {joinLabels(recordingText.sources[source], formatDuration(durationSec))}
           </AppText>
         </Row>
       }

@@ -9,7 +9,7 @@ import { Badge } from '../Badge';
 import { Column, Row } from '../Stack';
 import { SOURCE_ICONS } from './RecordingCard';
 
-export function RecordingFacts({ recording }: { recording: Recording }): ReactNode {
+export function RecordingMetadata({ recording }: { recording: Recording }): ReactNode {
   const { createdAt, source } = recording;
   const position = getPosition(recording);
   return (
