@@ -40,6 +40,14 @@ it("ignores yesterday's position", async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+it('rounds a precise fix to 0.01 degrees', async () => {
+  await startWatching();
+
+  emitLocation(42.4440123, -76.5069456);
+
+  expect(listener).toHaveBeenCalledWith({ lat: 42.44, lon: -76.51 });
+});
+
 it('never reports 0, 0', async () => {
   await startWatching();
 

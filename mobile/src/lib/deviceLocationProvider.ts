@@ -14,13 +14,18 @@ import type { Coordinates } from '../types/recording';
 
 const MAX_POSITION_AGE_MS = 30 * 60_000;
 
+/** Rounds to 0.01 degrees, as displayed. iOS reports an exact fix once Precise Location is on. */
+function roundCoordinate(degrees: number): number {
+  return Math.round(degrees * 100) / 100;
+}
+
 function watchPosition(listener: (position: Coordinates) => void): Unsubscribe {
   let isWatching = true;
 
   function reportLocation({ coords: { latitude, longitude } }: LocationObject): void {
     // Some providers report 0, 0 when they have no fix.
     if (isWatching && (latitude !== 0 || longitude !== 0)) {
-      listener({ lat: latitude, lon: longitude });
+      listener({ lat: roundCoordinate(latitude), lon: roundCoordinate(longitude) });
     }
   }
 
