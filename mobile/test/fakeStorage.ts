@@ -15,6 +15,15 @@ export function createFakeDisk() {
 
 export type FakeDisk = ReturnType<typeof createFakeDisk>;
 
+/** Moves the documents directory with its files, as an iOS update does. */
+export function moveDocumentsDirectory(disk: FakeDisk, documentsUri: string) {
+  for (const [fileUri, bytes] of [...disk.files]) {
+    disk.files.delete(fileUri);
+    disk.files.set(fileUri.replace(disk.documentsUri, documentsUri), bytes);
+  }
+  disk.documentsUri = documentsUri;
+}
+
 export function createFakeKeyValueStorage({ values }: FakeDisk): KeyValueStorage {
   return {
     getItem: async (key) => values.get(key) ?? null,

@@ -1,4 +1,4 @@
-import { measureLevels, measureLoudness, normaliseLoudness } from './audioLevels';
+import { measureLevelDb, measureLevels, measureLoudness, normaliseLoudness } from './audioLevels';
 
 function buildTone(amplitude) {
   const samples = Float32Array.from({ length: 22_050 }, (_, index) => amplitude * Math.sin(index));
@@ -16,4 +16,11 @@ it('brings a quiet and a loud sound to the same loudness', () => {
 
 it('leaves digital silence silent', () => {
   expect(measureLoudness(normaliseLoudness(buildTone(0)))).toBe(0);
+});
+
+it.each([
+  [0.1, -20],
+  [0, -160],
+])('measures a constant level of %d as %d dBFS', (level, expectedDb) => {
+  expect(measureLevelDb(Float32Array.of(level, level))).toBeCloseTo(expectedDb);
 });

@@ -1,5 +1,6 @@
 import { buildRecording, storeContribution, storeRecording } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
+import { moveDocumentsDirectory } from '../../test/fakeStorage';
 import { launchRuntime, relaunchRuntime } from '../../test/launchRuntime';
 
 const MINUTE_MS = 60_000;
@@ -67,6 +68,16 @@ describe('while offline', () => {
     runtime.connectivityMonitor.setOnline(true);
     await advanceMinutes(0);
     expect(api.uploads[0].fields.contributorName).toBeUndefined();
+  });
+
+  it('sends after an update has moved the documents directory', async () => {
+    moveDocumentsDirectory(runtime.disk, 'file:///new-container');
+    runtime = await relaunchRuntime(runtime);
+
+    runtime.connectivityMonitor.setOnline(true);
+    await advanceMinutes(0);
+
+    expect(getContributions()).toMatchObject([{ state: 'sent' }]);
   });
 
   it('queues one contribution for each recording', async () => {

@@ -107,15 +107,20 @@ describe('chooseFile', () => {
 });
 
 describe('startImport', () => {
-  it('adds an import with the chosen date and a note that names the file', async () => {
+  it('adds an import with the chosen date', async () => {
     await chooseFile();
     session.setRecordedAt(new Date('2024-05-14T06:30:00Z'));
 
     expect(await importChosenFile()).toMatchObject({
       source: 'import',
       createdAt: '2024-05-14T06:30:00.000Z',
-      note: 'From Garden.wav',
     });
+  });
+
+  it('names the file in the note', async () => {
+    await chooseFile();
+
+    expect((await importChosenFile()).note).toBe('From Garden.wav');
   });
 
   it('stores no date in the future', async () => {
@@ -196,15 +201,23 @@ describe('startImport', () => {
 });
 
 describe('cancelImport', () => {
-  it('stops after the current range and keeps the file and the date', async () => {
+  it('stops after the current range', async () => {
     await chooseFile(buildWavBytes(70));
-    const expectedState = session.getState();
     const analyseAudio = jest.spyOn(runtime.classifier, 'analyseAudio');
     runAfterFirstProgress(session.cancelImport);
 
     await session.startImport();
 
     expect(analyseAudio).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps the file and the date', async () => {
+    await chooseFile(buildWavBytes(70));
+    const expectedState = session.getState();
+    runAfterFirstProgress(session.cancelImport);
+
+    await session.startImport();
+
     expect(session.getState()).toEqual(expectedState);
   });
 });

@@ -168,13 +168,21 @@ describe('release', () => {
     expect(getAudibleVolumes()).toEqual([]);
   });
 
-  it('reports no event and leaves no session or timer active', async () => {
+  it('reports no event', async () => {
     await startSound();
 
     sound.release();
     await jest.advanceTimersByTimeAsync(500);
 
     expect(getEndEvents()).toEqual([]);
+  });
+
+  it('leaves no session or timer active', async () => {
+    await startSound();
+
+    sound.release();
+    await jest.advanceTimersByTimeAsync(500);
+
     expect(audioSystem.isSessionActive).toBe(false);
     expect(jest.getTimerCount()).toBe(0);
   });

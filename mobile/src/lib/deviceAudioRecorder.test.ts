@@ -83,10 +83,16 @@ describe('a running recording', () => {
     expect(audioSystem.isSpeakerphoneOn).toBe(false);
   });
 
-  it('reports the elapsed time, and the same level on both platforms', async () => {
+  it('reports the elapsed time', async () => {
     recording = await recordAudio(4);
 
-    expect(recording.readProgress()).toEqual({ elapsedSec: 4, levelDb: -30 });
+    expect(recording.readProgress().elapsedSec).toBe(4);
+  });
+
+  it('reports the same level on both platforms', async () => {
+    recording = await recordAudio(4);
+
+    expect(recording.readProgress().levelDb).toBe(-30);
   });
 
   it('continues in the inactive app state', async () => {

@@ -24,18 +24,28 @@ it('resolves a relative path in the container of the current launch', () => {
   );
 });
 
-it('lists no names and no bytes for a missing directory', async () => {
+it('lists no names for a missing directory', async () => {
   expect(await storage.listFileNames(directoryUri)).toEqual([]);
+});
+
+it('measures a missing directory as 0 bytes', async () => {
   expect(await storage.getDirectorySizeBytes(directoryUri)).toBe(0);
 });
 
-it('lists and measures 5,000 files through the asynchronous API', async () => {
-  for (let index = 0; index < 5000; index += 1) {
-    addFile(`${directoryUri}/${index}.m4a`, [1, 2]);
-  }
+describe('a directory of 5,000 files', () => {
+  beforeEach(() => {
+    for (let index = 0; index < 5000; index += 1) {
+      addFile(`${directoryUri}/${index}.m4a`, [1, 2]);
+    }
+  });
 
-  expect(await storage.listFileNames(directoryUri)).toHaveLength(5000);
-  expect(await storage.getDirectorySizeBytes(directoryUri)).toBe(10_000);
+  it('is listed through the asynchronous API', async () => {
+    expect(await storage.listFileNames(directoryUri)).toHaveLength(5000);
+  });
+
+  it('is measured through the asynchronous API', async () => {
+    expect(await storage.getDirectorySizeBytes(directoryUri)).toBe(10_000);
+  });
 });
 
 it('reports the modification time in milliseconds', async () => {

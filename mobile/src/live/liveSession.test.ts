@@ -49,13 +49,20 @@ describe('startListening', () => {
     expect(session.phase.getState()).toBe('listening');
   });
 
-  it('does not run beside the recorder or release its lock', async () => {
+  it('does not run beside the recorder', async () => {
+    await runtime.captureController.toggleCapture();
+
+    await session.startListening();
+
+    expect(session.phase.getState()).toBe('startFailed');
+  });
+
+  it("does not release the recorder's lock", async () => {
     await runtime.captureController.toggleCapture();
 
     await session.startListening();
     await session.closeSession();
 
-    expect(session.phase.getState()).toBe('startFailed');
     expect(runtime.microphoneLock.getState()).toBe(true);
   });
 

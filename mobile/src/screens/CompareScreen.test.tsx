@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMatch, buildReferenceSample, storeRecording } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
-import { advanceTime, pressButton, pressTestId, renderRecordingDetail } from '../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTestId,
+  recordAudio,
+  renderApp,
+  renderRecordingDetail,
+} from '../../test/renderApp';
 
 let services;
 
@@ -28,6 +35,18 @@ it('Acceptance check 6: "This is it" lists the species under the Confirmed filte
   await pressButton('Back');
   await pressTestId('library.filter.confirmed');
   expect(screen.getByTestId('recording.card')).toHaveTextContent(/American Robin/);
+});
+
+it('leads a screen reader from Record to a confirmation by labelled buttons alone', async () => {
+  await renderApp(services);
+
+  await recordAudio(5);
+  await pressButton(/^Northern Cardinal/);
+  await pressButton(/This is it/);
+
+  expect(screen.getByRole('button', { name: 'Northern Cardinal' })).toHaveAccessibleName(
+    /Confirmed/,
+  );
 });
 
 it('celebrates the first confirmation of a species', async () => {

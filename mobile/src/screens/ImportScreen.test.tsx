@@ -81,16 +81,23 @@ describe('ImportScreen', () => {
     expect(screen.getByText('That recording is too short')).toBeOnTheScreen();
   });
 
-  it('returns to the form when a scan is cancelled', async () => {
-    await chooseFile(buildWavBytes(33));
-    delayAnalysis(1000);
-    await pressButton('Identify');
-    await advanceTime(1000);
-    expect(screen.getByText('50%')).toBeOnTheScreen();
+  describe('during the scan of a long file', () => {
+    beforeEach(async () => {
+      await chooseFile(buildWavBytes(33));
+      delayAnalysis(1000);
+      await pressButton('Identify');
+      await advanceTime(1000);
+    });
 
-    await pressButton('Cancel');
-    await advanceTime(1000);
+    it('shows the progress', () => {
+      expect(screen.getByText('50%')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByTestId('import.identify')).toBeOnTheScreen();
+    it('returns to the form on Cancel', async () => {
+      await pressButton('Cancel');
+      await advanceTime(1000);
+
+      expect(screen.getByTestId('import.identify')).toBeOnTheScreen();
+    });
   });
 });

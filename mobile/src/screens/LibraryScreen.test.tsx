@@ -66,13 +66,24 @@ describe('Recordings', () => {
     expect(screen.getByText('Delete this recording?')).toBeOnTheScreen();
   });
 
-  it('recovers from a failed read through "Try again"', async () => {
-    storeRecording(services.disk);
-    jest.spyOn(services.keyValueStorage, 'multiGet').mockRejectedValueOnce(new Error('I/O error'));
-    await openLibrary();
-    expect(screen.getByText("We couldn't open your Library")).toBeOnTheScreen();
-    await pressButton('Try again');
-    expect(screen.getByTestId('recording.card')).toBeOnTheScreen();
+  describe('after a failed read', () => {
+    beforeEach(async () => {
+      storeRecording(services.disk);
+      jest
+        .spyOn(services.keyValueStorage, 'multiGet')
+        .mockRejectedValueOnce(new Error('I/O error'));
+      await openLibrary();
+    });
+
+    it('shows an error instead of the empty state', () => {
+      expect(screen.getByText("We couldn't open your Library")).toBeOnTheScreen();
+    });
+
+    it('loads the recordings on "Try again"', async () => {
+      await pressButton('Try again');
+
+      expect(screen.getByTestId('recording.card')).toBeOnTheScreen();
+    });
   });
 });
 

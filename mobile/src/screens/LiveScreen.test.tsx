@@ -28,12 +28,19 @@ describe('listening', () => {
     expect(getCardinalCard()).toHaveTextContent(/Northern Cardinal.*Singing now/);
   });
 
-  it('saves a bird with a tap and keeps listening', async () => {
-    const { audioStream } = await openLiveWithCardinal();
+  it('saves a bird with a tap', async () => {
+    await openLiveWithCardinal();
 
     await pressButton('Northern Cardinal. Save best moment');
 
     expect(getCardinalCard()).toHaveTextContent(/Saved/);
+  });
+
+  it('keeps listening after a bird is saved', async () => {
+    const { audioStream } = await openLiveWithCardinal();
+
+    await pressButton('Northern Cardinal. Save best moment');
+
     expect(audioStream.isStreaming).toBe(true);
   });
 
@@ -77,11 +84,18 @@ describe('listening', () => {
     expect(getCardinalCard()).toBeOnTheScreen();
   });
 
-  it('resumes after a pause', async () => {
+  it('stops the stream on Pause', async () => {
     const { audioStream } = await openLive();
 
     await pressButton('Pause or resume listening');
+
     expect(audioStream.isStreaming).toBe(false);
+  });
+
+  it('resumes after a pause', async () => {
+    const { audioStream } = await openLive();
+    await pressButton('Pause or resume listening');
+
     await pressButton('Pause or resume listening');
 
     expect(audioStream.isStreaming).toBe(true);

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions, useColorScheme } from 'react-native';
 
+import { App } from '../../App';
 import { createFakeServices } from '../../test/fakeServices';
 import {
   advanceTime,
@@ -68,6 +69,37 @@ it('announces nothing to a screen reader during capture', async () => {
   await advanceTime(10_000);
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   expect(screen.getByTestId('record.button')).toHaveAccessibleName('Start or stop recording');
+});
+
+describe('a change of appearance during capture', () => {
+  const portrait = Dimensions.get('window');
+
+  function rotateWindow() {
+    Dimensions.set({ window: { ...portrait, width: portrait.height, height: portrait.width } });
+  }
+
+  function switchToDarkTheme(services) {
+    jest.mocked(useColorScheme).mockReturnValue('dark');
+    screen.rerender(<App services={services} />);
+  }
+
+  afterEach(async () => {
+    jest.mocked(useColorScheme).mockReturnValue('light');
+    await advanceTime(0, () => Dimensions.set({ window: portrait }));
+  });
+
+  it.each([
+    ['rotation', rotateWindow],
+    ['a theme change', switchToDarkTheme],
+  ])('keeps recording through %s', async (_name, changeAppearance) => {
+    const services = await renderApp();
+    await pressButton('Start or stop recording');
+    await advanceTime(2000);
+
+    await advanceTime(5000, () => changeAppearance(services));
+
+    expect(screen.getByTestId('record.timer')).toHaveTextContent('0:07');
+  });
 });
 
 it('shows an error when the save fails', async () => {

@@ -1,6 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, pressTestId, renderRecordingDetail } from '../../test/renderApp';
+import { createFakeServices } from '../../test/fakeServices';
+import { moveDocumentsDirectory } from '../../test/fakeStorage';
+import {
+  advanceTime,
+  pressButton,
+  pressTestId,
+  recordAudio,
+  renderApp,
+  renderRecordingDetail,
+} from '../../test/renderApp';
 
 function readStoredRecording({ disk, recording }) {
   return JSON.parse(disk.values.get(`recording:${recording.id}`)).recording;
@@ -52,6 +61,22 @@ it('shows the new matches after Re-analyse', async () => {
   classifier.species = { blujay: 0.8 };
   await pressButton(/Re-analyse/);
   expect(screen.getByTestId(/^match\./)).toHaveTextContent(/Blue Jay/);
+});
+
+it('plays a recording after an update has moved the documents directory', async () => {
+  const { disk } = await renderApp();
+  await recordAudio(5);
+  screen.unmount();
+  moveDocumentsDirectory(disk, 'file:///new-container');
+  const { audioPlayer, outputRouteMonitor } = await renderApp(createFakeServices(disk));
+  outputRouteMonitor.setOutputRoute({ kind: 'headset' });
+
+  await pressTestId('tab.library');
+  await pressTestId('recording.card');
+  await pressButton('Play: Your recording');
+
+  const [expectedUri] = disk.files.keys();
+  expect(audioPlayer.getAudibleSounds()).toMatchObject([{ fileUri: expectedUri }]);
 });
 
 describe('the note', () => {

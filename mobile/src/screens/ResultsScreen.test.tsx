@@ -50,10 +50,28 @@ it('keeps guesses under 0.2 collapsed until asked', async () => {
   expect(screen.getByTestId('match.norcar')).toBeOnTheScreen();
 });
 
-it('reports a corrupt file as failed and keeps it', async () => {
-  services.audioRecorder.buildFileBytes = () => Uint8Array.of(1, 2, 3);
+it('returns to Record on "Try again" after no confident match', async () => {
+  services.classifier.species = { norcar: 0 };
   await recordAudio(5);
+
+  await pressButton(/Try again/);
+
+  expect(screen.getByTestId('record.button')).toBeOnTheScreen();
+});
+
+it('reports a corrupt file as failed', async () => {
+  services.audioRecorder.buildFileBytes = () => Uint8Array.of(1, 2, 3);
+
+  await recordAudio(5);
+
   expect(screen.getByText("We couldn't analyse this recording")).toBeOnTheScreen();
+});
+
+it('keeps a corrupt file', async () => {
+  services.audioRecorder.buildFileBytes = () => Uint8Array.of(1, 2, 3);
+
+  await recordAudio(5);
+
   expect(services.disk.files.size).toBe(1);
 });
 
@@ -63,6 +81,18 @@ it('does not offer location ranking again after "Not now"', async () => {
   await pressButton(/Record another/);
   await advanceTime(1000);
   await recordAudio(5);
+  expect(screen.getByTestId('results.screen')).not.toHaveTextContent(/Use my location/);
+});
+
+it('does not offer location ranking again after the system prompt is declined', async () => {
+  services.locationPermission.promptAnswer = 'denied';
+  await recordAudio(5);
+  await pressButton('Use my location');
+
+  await pressButton(/Record another/);
+  await advanceTime(1000);
+  await recordAudio(5);
+
   expect(screen.getByTestId('results.screen')).not.toHaveTextContent(/Use my location/);
 });
 

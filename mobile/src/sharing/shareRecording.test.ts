@@ -20,6 +20,13 @@ it('omits a weak guess from the caption', async () => {
   expect(caption).toBe('Recorded May 14, 2026');
 });
 
+it('gives an M4A file the extension and type of M4A', async () => {
+  expect(await shareStoredRecording({})).toMatchObject({
+    fileUri: expect.stringMatching(/\.m4a$/),
+    mimeType: 'audio/mp4',
+  });
+});
+
 it('gives a WAV file the extension and type of WAV', async () => {
   expect(
     await shareStoredRecording({ source: 'import', confirmedSpeciesId: 'coohaw' }),
