@@ -2,18 +2,15 @@ import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import { registerFlacEncoder } from '@mediabunny/flac-encoder';
 import { registerMp3Encoder } from '@mediabunny/mp3-encoder';
 import {
-  AudioSample,
-  AudioSampleSource,
-  BufferTarget,
   FlacOutputFormat,
   Mp3OutputFormat,
   Mp4OutputFormat,
-  Output,
   Quality,
   WavOutputFormat,
 } from 'mediabunny';
 
 import type { PcmAudio } from '../../../mobile/src/audio/audioDecoder';
+import { encodeAudio } from '../../lib/encodeAudio';
 
 /** The bit rate of a voice memo. */
 const quality = new Quality({ bitrate: 64_000 });
@@ -36,29 +33,14 @@ registerFlacEncoder();
 registerMp3Encoder();
 
 /** Puts `samples` in the last channel and leaves the others silent. */
-export async function encodeAudioFile(
+export function encodeAudioFile(
   { samples, sampleRateHz }: PcmAudio,
   format: FileFormat,
   channelCount = 1,
 ) {
   const { Container, encoding } = FORMATS[format];
-  const output = new Output({ format: new Container(), target: new BufferTarget() });
-  const source = new AudioSampleSource(encoding);
-  output.addAudioTrack(source);
-  await output.start();
-
-  const data = new Float32Array(samples.length * channelCount);
-  data.set(samples, data.length - samples.length);
-  const audioSample = new AudioSample({
-    data,
-    format: 'f32-planar',
-    numberOfChannels: channelCount,
-    sampleRate: sampleRateHz,
-    timestamp: 0,
-  });
-  await source.add(audioSample);
-  audioSample.close();
-
-  await output.finalize();
-  return new Uint8Array(output.target.buffer!);
+  const planarSamples = new Float32Array(samples.length * channelCount);
+  planarSamples.set(samples, planarSamples.length - samples.length);
+  const audio = { samples: planarSamples, sampleRateHz, channelCount };
+  return encodeAudio(audio, new Container(), encoding);
 }
