@@ -1,3 +1,4 @@
+import { logError } from '../logging/logError';
 import { createSerialQueue } from '../state/serialQueue';
 import { createStore, type LoadStatus, type ReadonlyStore } from '../state/store';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
@@ -26,6 +27,15 @@ export type ContributionRepository = ReadonlyStore<ContributionsState> & {
   removeContributions: (predicate: (contribution: Contribution) => boolean) => Promise<void>;
 };
 
+/** A damaged entry stays in storage and is not listed. */
+function parseContribution(text: string | null): Contribution | undefined {
+  const { data, error } = contributionSchema.safeParse(parseJson(text));
+  if (error) {
+    logError(error);
+  }
+  return data;
+}
+
 export function createContributionRepository(storage: KeyValueStorage): ContributionRepository {
   const store = createStore<ContributionsState>({ status: 'loading', contributions: [] });
   const runSerially = createSerialQueue();
@@ -47,10 +57,8 @@ export function createContributionRepository(storage: KeyValueStorage): Contribu
       return;
     }
     try {
-      const parseResults = await readByPrefix(storage, KEY_PREFIX, (text) =>
-        contributionSchema.safeParse(parseJson(text)),
-      );
-      const contributions = [...parseResults.values()].flatMap(({ data }) => data ?? []);
+      const entries = await readByPrefix(storage, KEY_PREFIX, parseContribution);
+      const contributions = [...entries.values()].filter((entry) => entry !== undefined);
       contributions.sort((left, right) => (left.queuedAt < right.queuedAt ? -1 : 1));
       setContributions(contributions);
     } catch (error) {

@@ -188,6 +188,15 @@ it('resumes an interrupted upload with the same id', async () => {
   expect(runtime.contributionApi.uploads).toMatchObject([{ fields: { id } }]);
 });
 
+it('lists the other contributions beside a corrupt entry', async () => {
+  const intact = storeContribution(runtime.disk, recording);
+  runtime.disk.values.set('contribution:corrupt', '{"state":"que');
+
+  runtime = await relaunchRuntime(runtime);
+
+  expect(getContributions()).toEqual([intact]);
+});
+
 it('keeps queued contributions while the library cannot be read', async () => {
   const services = createFakeServices(runtime.disk);
   storeContribution(services.disk, recording);

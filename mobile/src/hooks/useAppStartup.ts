@@ -31,5 +31,11 @@ export function useAppStartup(services: Services): Startup {
     };
   }, [services, retryCount]);
 
+  useEffect(() => {
+    if (fontError) {
+      logError(fontError);
+    }
+  }, [fontError]);
+
   return hasFonts || fontError ? startup : { status: 'loading' };
 }
