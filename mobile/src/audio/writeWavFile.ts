@@ -1,6 +1,6 @@
 import { SAMPLE_RATE_HZ } from '../constants/limits';
-import { logError } from '../logging/logError';
 import type { FileWriter } from '../storage/fileStorage';
+import { writeTemporaryFile } from '../storage/writeTemporaryFile';
 import type { Services } from '../types/services';
 import type { PcmAudio } from './audioDecoder';
 import { encodeWavHeader, encodeWavSamples } from './wav';
@@ -27,14 +27,10 @@ function calculateGain(samples: Float32Array): number {
 
 async function writeSamples(writer: FileWriter, samples: Float32Array): Promise<void> {
   const gain = calculateGain(samples);
-  try {
-    await writer.appendBytes(encodeWavHeader(samples.length, SAMPLE_RATE_HZ));
-    for (let index = 0; index < samples.length; index += CHUNK_LENGTH) {
-      const chunk = samples.subarray(index, index + CHUNK_LENGTH).map((sample) => sample * gain);
-      await writer.appendBytes(encodeWavSamples(chunk));
-    }
-  } finally {
-    await writer.close();
+  await writer.appendBytes(encodeWavHeader(samples.length, SAMPLE_RATE_HZ));
+  for (let index = 0; index < samples.length; index += CHUNK_LENGTH) {
+    const chunk = samples.subarray(index, index + CHUNK_LENGTH).map((sample) => sample * gain);
+    await writer.appendBytes(encodeWavSamples(chunk));
   }
 }
 
@@ -44,12 +40,7 @@ export async function writeWavFile(
   audio: PcmAudio,
 ): Promise<string> {
   const { samples } = await resampler.resampleAudio(audio, SAMPLE_RATE_HZ);
-  const fileUri = fileStorage.getTemporaryUri(`${createUuid()}.wav`);
-  try {
-    await writeSamples(await fileStorage.openWriter(fileUri), samples);
-  } catch (error) {
-    await fileStorage.deleteFile(fileUri).catch(logError);
-    throw error;
-  }
-  return fileUri;
+  return writeTemporaryFile(fileStorage, `${createUuid()}.wav`, (writer) =>
+    writeSamples(writer, samples),
+  );
 }
