@@ -3,13 +3,13 @@ import { MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '../constants/limits';
 import type { Coordinates, Recording } from '../types/recording';
 import { buildFilePath } from './recordingFiles';
 
-type RecordingFacts = Pick<Recording, 'id' | 'createdAt' | 'durationSec' | 'source'> & {
+type PendingRecordingFields = Pick<Recording, 'id' | 'createdAt' | 'durationSec' | 'source'> & {
   format: AudioFormat;
   position?: Coordinates;
 };
 
-export function createPendingRecording(facts: RecordingFacts): Recording {
-  const { id, createdAt, durationSec, source, format, position } = facts;
+export function createPendingRecording(fields: PendingRecordingFields): Recording {
+  const { id, createdAt, durationSec, source, format, position } = fields;
   return {
     id,
     createdAt,

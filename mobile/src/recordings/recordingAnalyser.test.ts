@@ -10,7 +10,7 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-async function analyseStored(overrides = {}) {
+async function analyseStoredRecording(overrides = {}) {
   const { id } = storeRecording(services.disk, overrides);
   const { recordingAnalyser, recordingRepository } = await launchRuntime(services);
   await recordingAnalyser.analyseRecording(id);
@@ -45,17 +45,19 @@ describe('status', () => {
 describe('re-analysis', () => {
   it('replaces the matches', async () => {
     services.classifier.species = { blujay: 0.8 };
-    expect((await analyseStored()).matches).toMatchObject([{ speciesId: 'blujay', rank: 1 }]);
+    expect((await analyseStoredRecording()).matches).toMatchObject([
+      { speciesId: 'blujay', rank: 1 },
+    ]);
   });
 
   it('keeps the confirmation', async () => {
-    const recording = await analyseStored({ confirmedSpeciesId: 'carwre' });
+    const recording = await analyseStoredRecording({ confirmedSpeciesId: 'carwre' });
     expect(recording.confirmedSpeciesId).toBe('carwre');
   });
 
   it('keeps the old matches when it fails', async () => {
     jest.spyOn(services.classifier, 'analyse').mockRejectedValue(new Error('Corrupt file'));
-    expect(await analyseStored()).toMatchObject({
+    expect(await analyseStoredRecording()).toMatchObject({
       status: 'failed',
       matches: [{ speciesId: 'norcar' }],
     });
@@ -72,24 +74,27 @@ describe('location ranking', () => {
   });
 
   it('lists a strong out-of-season match as unusual, at 0.3 of its score', async () => {
-    const { matches } = await analyseStored(JANUARY);
+    const { matches } = await analyseStoredRecording(JANUARY);
     expect(matches).toMatchObject([{ isUnusual: true, score: expect.closeTo(0.27) }]);
   });
 
   it('uses the month of recording, not the month of analysis', async () => {
     jest.useFakeTimers({ now: new Date('2026-12-15') });
-    const { matches } = await analyseStored({ ...ITHACA, createdAt: '2026-05-15T12:00:00.000Z' });
+    const { matches } = await analyseStoredRecording({
+      ...ITHACA,
+      createdAt: '2026-05-15T12:00:00.000Z',
+    });
     expect(matches).toMatchObject([{ isUnusual: false }]);
   });
 
   it('ignores the season after the permission is revoked', async () => {
     services.locationPermission.status = 'denied';
-    expect((await analyseStored(JANUARY)).matches).toMatchObject([{ isUnusual: false }]);
+    expect((await analyseStoredRecording(JANUARY)).matches).toMatchObject([{ isUnusual: false }]);
   });
 
   it('does not prompt after the permission is revoked', async () => {
     services.locationPermission.status = 'undetermined';
-    await analyseStored(JANUARY);
+    await analyseStoredRecording(JANUARY);
     expect(services.locationPermission.requestCount).toBe(0);
   });
 });

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from './keyValueStorage';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 
