@@ -72,7 +72,7 @@ test('library and guide', async ({ page }) => {
   await captureScreen(page, 'library-empty');
   await tapInOrder(page, 'tab.record');
   await recordAndAnalyse(page);
-  await tapInOrder(page, 'match.comyel', 'compare.confirm', 'results.recordAgain');
+  await tapInOrder(page, 'match.comyel', 'compare.confirm', 'header.back');
   for (const sourceName of ['Silence', 'Red-winged Blackbird']) {
     await pressPanelButton(page, sourceName);
     await recordAndAnalyse(page);

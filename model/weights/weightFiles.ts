@@ -58,7 +58,10 @@ function extractMember(archive: Uint8Array, memberPath: string, origin: string):
   try {
     members = unzipSync(archive, { filter: ({ name }) => name === memberPath });
   } catch (error) {
-    throw new Error(`The file from ${origin} is not a valid ZIP archive`, { cause: error });
+    throw new Error(
+      `The file from ${origin} is not a valid ZIP archive. Sign in to the network, or set BIRDNET_MODEL_DIRECTORY`,
+      { cause: error },
+    );
   }
   if (!members[memberPath]) {
     throw new Error(`The archive from ${origin} does not contain ${memberPath}`);

@@ -25,6 +25,8 @@ export type CaptureController = {
   progress: ReadonlyStore<CaptureProgress>;
   /** Handles a tap on the record button. Failures arrive as outcomes. */
   toggleCapture: () => Promise<void>;
+  /** Does nothing while the microphone is in use. */
+  startCapture: () => Promise<void>;
   /** Stops and saves the capture, if one is running. */
   stopCapture: () => Promise<void>;
   subscribeToOutcomes: (listener: (outcome: CaptureOutcome) => void) => Unsubscribe;
@@ -139,5 +141,12 @@ export function createCaptureController(dependencies: Dependencies): CaptureCont
     }
   }
 
-  return { phase, progress, toggleCapture, stopCapture, subscribeToOutcomes: outcomes.subscribe };
+  return {
+    phase,
+    progress,
+    toggleCapture,
+    startCapture,
+    stopCapture,
+    subscribeToOutcomes: outcomes.subscribe,
+  };
 }

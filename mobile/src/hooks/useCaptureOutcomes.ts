@@ -5,7 +5,7 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { recordText } from '../i18n/recordText';
 
-/** Opens Results when a capture has been saved, and otherwise says why it was not. */
+/** Opens Results after a save, unless the user has left Record. Other outcomes get a toast. */
 export function useCaptureOutcomes(): void {
   const { captureController } = useRuntime();
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function useCaptureOutcomes(): void {
   useEffect(
     () =>
       captureController.subscribeToOutcomes((outcome) => {
-        if (outcome.type === 'saved') {
+        if (outcome.type === 'saved' && navigation.isFocused()) {
           navigation.navigate('Results', { recordingId: outcome.recordingId });
         } else {
           showToast({ message: recordText.outcomes[outcome.type] });

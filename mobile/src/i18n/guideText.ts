@@ -10,6 +10,7 @@ export const guideText = {
     GuideFilter,
     string
   >,
+  inSeason: 'In season',
   likelyLocally: {
     title: 'Likely here this month',
     message: 'Birds usually reported near you at this time of year.',

@@ -16,7 +16,9 @@ export const recordText = {
   microphoneDenied: "Yardsong can't hear",
   microphoneDeniedMessage:
     'Allow the microphone in your settings to identify birds. Recordings stay on your phone.',
+  activeBadge: 'On',
   outcomes: {
+    saved: 'Recording saved to your Library',
     tooShort: 'Recording too short',
     saveFailed: "We couldn't save that recording. Check your free space and try again.",
     startFailed: "We couldn't start recording. Another app may be using the microphone.",

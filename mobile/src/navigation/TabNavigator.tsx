@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { ImportButton } from '../components/importing/ImportButton';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useRuntime } from '../context/RuntimeContext';
+import { useStore, useStoreSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
 import { commonText } from '../i18n/commonText';
 import { libraryText } from '../i18n/libraryText';
@@ -29,6 +31,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { captureController, recordingRepository } = useRuntime();
+  const isRecording = useStore(captureController.phase) === 'recording';
+  const pendingCount = useStoreSelector(
+    recordingRepository,
+    ({ recordings }) => recordings.filter(({ status }) => status === 'pending').length,
+  );
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -50,6 +58,11 @@ export function TabNavigator(): ReactNode {
         tabBarActiveBackgroundColor: colors.tonal,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: {
+          backgroundColor: colors.primary,
+          color: colors.onPrimary,
+          fontFamily: typography.badge.fontFamily,
+        },
         tabBarHideOnKeyboard: true,
         tabBarLabelStyle: typography.badge,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
@@ -58,12 +71,20 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Record"
         component={RecordScreen}
-        options={{ title: commonText.appName, tabBarLabel: recordText.tab }}
+        options={{
+          title: commonText.appName,
+          tabBarLabel: recordText.tab,
+          tabBarBadge: isRecording ? recordText.activeBadge : undefined,
+        }}
       />
       <Tab.Screen
         name="Library"
         component={LibraryScreen}
-        options={{ title: libraryText.tab, headerRight: () => <ImportButton /> }}
+        options={{
+          title: libraryText.tab,
+          tabBarBadge: pendingCount > 0 ? pendingCount : undefined,
+          headerRight: () => <ImportButton />,
+        }}
       />
       <Tab.Screen
         name="Settings"

@@ -62,7 +62,7 @@ describe('ImportScreen', () => {
     expect(screen.getByTestId('recording.card')).toHaveTextContent(/Apr 2, 2025/);
   });
 
-  it('starts over when the import ends below the Results of a capture', async () => {
+  it('opens its Results when a capture has ended during the scan', async () => {
     await pressButton('Start or stop recording');
     await chooseFile(buildWavBytes(33));
     delayAnalysis(11_000);
@@ -70,9 +70,7 @@ describe('ImportScreen', () => {
     await advanceTime(31_000);
     await advanceTime(3000);
 
-    await pressButton('Back');
-
-    expect(screen.getByText('Recorded a bird elsewhere?')).toBeOnTheScreen();
+    expect(screen.getByTestId('results.screen')).toBeOnTheScreen();
   });
 
   it('names the cause of a refusal', async () => {

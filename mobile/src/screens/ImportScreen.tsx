@@ -23,14 +23,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
 
   async function identifyFile(): Promise<void> {
     const recordingId = await session.startImport();
-    if (recordingId === null) {
-      return;
-    }
-    if (navigation.isFocused()) {
+    if (recordingId !== null) {
       navigation.replace('Results', { recordingId });
-    } else {
-      // A capture that reached its limit has opened its own Results above this screen.
-      await session.closeSession();
     }
   }
 

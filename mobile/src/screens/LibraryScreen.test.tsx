@@ -106,9 +106,9 @@ describe('Birds', () => {
 
   it('filters by habitat', async () => {
     await searchBirds('');
-    await pressElement(screen.getByRole('checkbox', { name: 'Backyard' }));
+    await pressElement(screen.getByRole('checkbox', { name: 'Wetland' }));
     const habitats = getSpeciesIds().map((id) => getSpecies(id).habitatGroup);
-    expect(new Set(habitats)).toEqual(new Set(['backyard']));
+    expect(new Set(habitats)).toEqual(new Set(['wetland']));
   });
 
   it('filters by the birds likely at the current position', async () => {

@@ -47,6 +47,24 @@ it('Acceptance check 4: silence gives "No confident match" with tips', async () 
   expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
 });
 
+describe('after the user leaves the tab during capture', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Start or stop recording');
+    await pressTestId('tab.settings');
+  });
+
+  it('marks the Record tab as on', () => {
+    expect(screen.getByTestId('tab.record')).toHaveTextContent(/On/);
+  });
+
+  it('saves at the limit without opening Results', async () => {
+    await advanceTime(31_000);
+    expect(screen.getByTestId('toast')).toHaveTextContent('Recording saved to your Library');
+    expect(screen.queryByTestId('results.screen')).toBeNull();
+  });
+});
+
 it('shows the elapsed time', async () => {
   await renderApp();
   await pressButton('Start or stop recording');

@@ -50,13 +50,13 @@ it('keeps guesses under 0.2 collapsed until asked', async () => {
   expect(screen.getByTestId('match.norcar')).toBeOnTheScreen();
 });
 
-it('returns to Record on "Try again" after no confident match', async () => {
+it('starts a new recording on "Try again" after no confident match', async () => {
   services.classifier.species = { norcar: 0 };
   await recordAudio(5);
 
   await pressButton(/Try again/);
 
-  expect(screen.getByTestId('record.button')).toBeOnTheScreen();
+  expect(screen.getByText('Listening…')).toBeOnTheScreen();
 });
 
 it('reports a corrupt file as failed', async () => {
@@ -78,7 +78,7 @@ it('keeps a corrupt file', async () => {
 it('does not offer location ranking again after "Not now"', async () => {
   await recordAudio(5);
   await pressButton('Not now');
-  await pressButton(/Record another/);
+  await pressButton('Back');
   await advanceTime(1000);
   await recordAudio(5);
   expect(screen.getByTestId('results.screen')).not.toHaveTextContent(/Use my location/);
@@ -89,7 +89,7 @@ it('does not offer location ranking again after the system prompt is declined', 
   await recordAudio(5);
   await pressButton('Use my location');
 
-  await pressButton(/Record another/);
+  await pressButton('Back');
   await advanceTime(1000);
   await recordAudio(5);
 

@@ -9,7 +9,7 @@ import { LocationOffer } from '../components/results/LocationOffer';
 import { ModelCredit } from '../components/results/ModelCredit';
 import { Column, Panes } from '../components/Stack';
 import { useIsWide } from '../hooks/useLayout';
-import { useOpenTab } from '../hooks/useOpenTab';
+import { useRecordAgain } from '../hooks/useRecordAgain';
 import { useRecording } from '../hooks/useRecording';
 import { resultsText } from '../i18n/resultsText';
 import type { ScreenProps } from '../navigation/routes';
@@ -19,7 +19,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
   const { recordingId } = route.params;
   const recording = useRecording(recordingId);
   const isWide = useIsWide();
-  const openTab = useOpenTab();
+  const recordAgain = useRecordAgain();
 
   if (!recording) {
     return <DeletedRecordingPage />;
@@ -35,7 +35,7 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): Re
             testID="results.recordAgain"
             icon="microphone"
             label={resultsText.recordAgain}
-            onPress={() => openTab('Record')}
+            onPress={recordAgain}
           />
         )
       }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { storeRecording, storeSettings } from '../../test/factories';
+import { storeContribution, storeRecording, storeSettings } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
 import {
   advanceTime,
@@ -78,4 +78,19 @@ it("credits BirdNET and states its licence's limit", async () => {
   await openSettings();
   await pressButton(/Credits/);
   expect(screen.getByText(/BirdNET V2.4.*non-commercial/)).toBeOnTheScreen();
+});
+
+it('explains a location permission that was revoked later', async () => {
+  storeSettings(services.disk, { useLocation: true });
+  services.locationPermission.status = 'denied';
+  await openSettings();
+  expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
+});
+
+it('lists the install ID of a restored contribution', async () => {
+  const { details } = storeContribution(services.disk, storeRecording(services.disk), {
+    state: 'sent',
+  });
+  await openSettings();
+  expect(screen.getByText(`${details.installId} (an earlier phone)`)).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { AppText } from '../components/AppText';
 import { AutosavedField } from '../components/AutosavedField';
 import { Page } from '../components/Page';
 import { BackupControls } from '../components/settings/BackupControls';
+import { InstallIdRow } from '../components/settings/InstallIdRow';
 import { ListeningSettings } from '../components/settings/ListeningSettings';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
 import { InfoRow, LinkRow } from '../components/settings/SettingsRows';
@@ -44,12 +44,7 @@ export function SettingsScreen(): ReactNode {
               title={contributionText.title}
               onPress={() => navigation.navigate('Contributions')}
             />
-            <Column gap="xs">
-              <InfoRow title={settingsText.installId} detail={settingsText.installIdMessage} />
-              <AppText testID="settings.installId" variant="label" selectable>
-                {settings.installId}
-              </AppText>
-            </Column>
+            <InstallIdRow />
           </SettingsGroup>
         </Column>
         <Column gap="lg">

@@ -94,16 +94,13 @@ function getRank(species: Species, queryWords: string[]): number {
 
 /**
  * Returns the species whose common, scientific or former name matches `query`, best match
- * first. Among equal matches, backyard species come first. A blank `query` matches all, in order.
+ * first. Among equal matches, backyard species come first. A blank `query` matches all equally.
  */
 export function searchSpecies(query: string): Species[] {
   const queryWords = splitIntoWords(query);
-  if (queryWords.length === 0) {
-    return [...ALL_SPECIES];
-  }
   return ALL_SPECIES.map((species) => ({
     species,
-    rank: getRank(species, queryWords),
+    rank: queryWords.length === 0 ? 0 : getRank(species, queryWords),
     habitatRank: species.habitatGroup === 'backyard' ? 0 : 1,
   }))
     .filter(({ rank }) => rank < Infinity)

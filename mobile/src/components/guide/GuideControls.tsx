@@ -26,7 +26,9 @@ export function GuideControls({ guide }: { guide: SpeciesGuideState }): ReactNod
       <SegmentedControl
         testID="guide.filter"
         values={GUIDE_FILTERS}
-        labels={guideText.filters}
+        labels={
+          hasPosition ? guideText.filters : { ...guideText.filters, likely: guideText.inSeason }
+        }
         selectedValue={criteria.filter}
         getCount={(filter) => speciesByFilter[filter].length}
         onSelect={(filter) => updateCriteria({ filter })}

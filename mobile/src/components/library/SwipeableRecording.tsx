@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -18,14 +18,18 @@ export const SwipeableRecording = memo(function SwipeableRecording({
   onDelete,
 }: SwipeableRecordingProps): ReactNode {
   const styles = useStyles();
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Button
           testID="library.delete"
           // Screen readers use the card's delete action.
           aria-hidden
+          tabIndex={-1}
           variant="destructive"
           icon="trash-can-outline"
           label={recordingText.delete}
@@ -39,6 +43,8 @@ export const SwipeableRecording = memo(function SwipeableRecording({
     >
       <RecordingCard
         recording={recording}
+        // The end of a swipe, or the tap that closes the row, must not open the recording.
+        {...(isSwiped && { onPress: () => {} })}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(recording.id)}
       />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { useOpenTab } from '../../hooks/useOpenTab';
+import { useRecordAgain } from '../../hooks/useRecordAgain';
 import { commonText } from '../../i18n/commonText';
 import { resultsText } from '../../i18n/resultsText';
 import type { Recording } from '../../types/recording';
@@ -11,7 +11,7 @@ import { TipsBox } from '../TipsBox';
 import { MatchList } from './MatchList';
 
 export function NoConfidentMatch({ recording }: { recording: Recording }): ReactNode {
-  const openTab = useOpenTab();
+  const recordAgain = useRecordAgain();
   const [isExpanded, setIsExpanded] = useState(false);
   const { noMatchReason, matches } = recording;
   return (
@@ -25,7 +25,7 @@ export function NoConfidentMatch({ recording }: { recording: Recording }): React
         action={{
           label: commonText.tryAgain,
           icon: 'microphone',
-          onPress: () => openTab('Record'),
+          onPress: recordAgain,
         }}
       />
       <TipsBox title={resultsText.tipsTitle} tips={resultsText.tips} />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { useIsLocationRevoked } from '../../hooks/useIsLocationRevoked';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useStore } from '../../hooks/useStore';
@@ -16,6 +17,7 @@ export function ListeningSettings(): ReactNode {
   const settings = useStore(settingsStore);
   const openSystemSettings = useOpenSystemSettings();
   const runAction = useRunAction();
+  const isLocationRevoked = useIsLocationRevoked();
   const [isLocationDenied, setIsLocationDenied] = useState(false);
 
   async function setUseLocation(useLocation: boolean): Promise<void> {
@@ -57,7 +59,7 @@ export function ListeningSettings(): ReactNode {
         isOn={settings.useLocation}
         onChange={(useLocation) => runAction(() => setUseLocation(useLocation))}
       />
-      {isLocationDenied && (
+      {(isLocationDenied || isLocationRevoked) && (
         <Banner
           tone="warning"
           icon="map-marker-off-outline"
