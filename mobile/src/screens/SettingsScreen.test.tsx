@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { storeContribution, storeRecording, storeSettings } from '../../test/factories';
 import { createFakeServices } from '../../test/fakeServices';
@@ -9,6 +10,9 @@ import {
   recordAudio,
   renderApp,
 } from '../../test/renderApp';
+
+/** toBeChecked() does not recognise Android's native switch. */
+const SWITCH_VALUE_PROP = Platform.select({ ios: 'value', android: 'on' });
 
 let services;
 
@@ -29,7 +33,7 @@ it('Acceptance check 9: a denied location reverts the toggle, and analysis still
   services.locationPermission.status = 'denied';
   await openSettings();
   await setSwitch('settings.useLocation', true);
-  expect(screen.getByTestId('settings.useLocation')).not.toBeChecked();
+  expect(screen.getByTestId('settings.useLocation')).toHaveProp(SWITCH_VALUE_PROP, false);
   expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
 
   await pressTestId('tab.record');
