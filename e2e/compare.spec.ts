@@ -5,7 +5,7 @@ import {
   findByTestId,
   openLibrary,
   recordAndAnalyse,
-  tapInOrder,
+  pressTestIds,
 } from './test/appActions';
 import { monitorPlayback } from './test/browserState';
 import { test } from './test/fixtures';
@@ -14,12 +14,12 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await recordAndAnalyse(page);
   await expectBirdNetResult(page);
-  await tapInOrder(page, 'match.comyel');
+  await pressTestIds(page, 'match.comyel');
 });
 
 test('Acceptance check 5: Bird-Safe mode blocks a sample on the loudspeaker', async ({ page }) => {
   const playedVolumes = await monitorPlayback(page);
-  await tapInOrder(page, 'compare.reference.play');
+  await pressTestIds(page, 'compare.reference.play');
 
   await expect(page.getByText('Connect headphones (Bird-Safe mode)')).toBeVisible();
   expect(playedVolumes).toEqual([]);
@@ -27,21 +27,21 @@ test('Acceptance check 5: Bird-Safe mode blocks a sample on the loudspeaker', as
 
 test('a blocked sample plays on the headphones that the preview offers', async ({ page }) => {
   const playedVolumes = await monitorPlayback(page);
-  await tapInOrder(page, 'compare.reference.play');
+  await pressTestIds(page, 'compare.reference.play');
 
   await page.getByRole('button', { name: 'Plug in simulated headphones' }).click();
   await findByTestId(page, 'headphones.sheet').getByRole('button', { name: 'Close' }).click();
-  await tapInOrder(page, 'compare.reference.play');
+  await pressTestIds(page, 'compare.reference.play');
 
   await expect.poll(() => playedVolumes).toEqual([1]);
 });
 
 test('Acceptance check 6: "This is it" lists the recording under Confirmed', async ({ page }) => {
-  await tapInOrder(page, 'compare.confirm');
+  await pressTestIds(page, 'compare.confirm');
 
   await findByTestId(page, 'results.screen').waitFor();
   await openLibrary(page);
-  await tapInOrder(page, 'library.filter.confirmed');
+  await pressTestIds(page, 'library.filter.confirmed');
   await expect(findByTestId(page, 'library.filter.confirmed')).toContainText('1');
   await expect(findByTestId(page, 'recording.card')).toHaveText([/Common Yellowthroat/]);
 });

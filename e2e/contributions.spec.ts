@@ -4,7 +4,12 @@ import { type RunningContributionServer, startContributionServer } from '../dev/
 import { selectModel } from '../dev/previewServer/selectModel';
 import { ensureTestModel } from '../model/ensureModel';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../server/test/temporaryDatabase';
-import { expectBirdNetResult, findByTestId, recordAndAnalyse, tapInOrder } from './test/appActions';
+import {
+  expectBirdNetResult,
+  findByTestId,
+  recordAndAnalyse,
+  pressTestIds,
+} from './test/appActions';
 import { findStoredValues, readStorageKeys } from './test/browserState';
 import { test } from './test/fixtures';
 import { runInPanel, selectPanelOption } from './test/panelActions';
@@ -14,8 +19,8 @@ async function queueContribution(page: Page) {
   await selectPanelOption(page, 'Connection', 'Airplane mode');
   await recordAndAnalyse(page);
   await expectBirdNetResult(page);
-  await tapInOrder(page, 'results.detail', 'recordingDetail.contribute');
-  await tapInOrder(page, 'consent.archive', 'consent.send');
+  await pressTestIds(page, 'results.detail', 'recordingDetail.contribute');
+  await pressTestIds(page, 'consent.archive', 'consent.send');
   await expect(findByTestId(page, 'contribution.queued')).toBeVisible();
 }
 
@@ -34,7 +39,7 @@ test('Acceptance check 7: deleting a recording removes its file, matches and con
   await queueContribution(page);
   expect(await countStoredItems(page)).toEqual({ files: 1, matchLists: 1, contributions: 1 });
 
-  await tapInOrder(page, 'recordingDetail.delete', 'delete.confirm');
+  await pressTestIds(page, 'recordingDetail.delete', 'delete.confirm');
 
   await expect(page.getByText('No recordings yet')).toBeVisible();
   await expect

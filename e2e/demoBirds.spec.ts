@@ -3,7 +3,12 @@ import { expect } from '@playwright/test';
 import clips from '../dev/clips/clips.json';
 import { getSpecies } from '../mobile/src/species/catalog';
 import { getStarterClipPath } from '../model/test/signals';
-import { expectBirdNetResult, findMatches, recordAndAnalyse, tapInOrder } from './test/appActions';
+import {
+  expectBirdNetResult,
+  findMatches,
+  recordAndAnalyse,
+  pressTestIds,
+} from './test/appActions';
 import { monitorPlayback } from './test/browserState';
 import { test } from './test/fixtures';
 import { pressPanelButton, runInPanel, selectPanelOption } from './test/panelActions';
@@ -22,7 +27,7 @@ for (const { file, speciesIds } of clips) {
     await expectBirdNetResult(page);
     await expect(findMatches(page).first()).toContainText(new RegExp(names.join('|')));
     await findMatches(page).first().click();
-    await tapInOrder(page, 'compare.playBoth');
+    await pressTestIds(page, 'compare.playBoth');
     await expect.poll(() => playedVolumes).toHaveLength(2);
   });
 }

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { encodeWav } from '../mobile/src/audio/wav';
 import { createNoise, getStarterClipPath, loadSignal, renderAudio } from '../model/test/signals';
-import { expectBirdNetResult, findByTestId, findMatches, tapInOrder } from './test/appActions';
+import { expectBirdNetResult, findByTestId, findMatches, pressTestIds } from './test/appActions';
 import { readStorageKeys } from './test/browserState';
 import { test } from './test/fixtures';
 import { chooseImportFile } from './test/importActions';
@@ -13,16 +13,16 @@ const BLACKBIRD_PATH = getStarterClipPath('red-winged-blackbird.mp3');
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await tapInOrder(page, 'tab.library', 'library.import');
+  await pressTestIds(page, 'tab.library', 'library.import');
 });
 
 test('an imported MP3 is identified and listed under the chosen date', async ({ page }) => {
   await chooseImportFile(page, 'Marsh.mp3', readFileSync(BLACKBIRD_PATH));
   await page.getByLabel('Date recorded').fill('2025-04-02');
 
-  await tapInOrder(page, 'import.identify');
+  await pressTestIds(page, 'import.identify');
   await expectBirdNetResult(page);
-  await tapInOrder(page, 'header.back');
+  await pressTestIds(page, 'header.back');
 
   await expect(findByTestId(page, 'recording.card')).toContainText(
     /Red-winged Blackbird.*Apr 2, 2025/,
@@ -33,7 +33,7 @@ test('a bird at the end of a long file is found', async ({ page }) => {
   const bird = await loadSignal(BLACKBIRD_PATH, { startSec: 36 });
   await chooseImportFile(page, 'Walk.wav', encodeWav(renderAudio(45, [bird, createNoise(0.003)])));
 
-  await tapInOrder(page, 'import.identify');
+  await pressTestIds(page, 'import.identify');
 
   await expect(findMatches(page).first()).toContainText('Red-winged Blackbird');
 });
@@ -50,7 +50,7 @@ test('a full disk is reported and leaves no file', async ({ page }) => {
   await findByTestId(page, 'import.identify').waitFor();
   await selectPanelOption(page, 'Free space', 'Full');
 
-  await tapInOrder(page, 'import.identify');
+  await pressTestIds(page, 'import.identify');
 
   await expect(findByTestId(page, 'import.failed')).toContainText('Your storage is full');
   expect(await readStorageKeys(page, 'files')).toEqual([]);

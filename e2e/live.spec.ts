@@ -6,7 +6,7 @@ import {
   findByTestId,
   findMatches,
   recordAndAnalyse,
-  tapInOrder,
+  pressTestIds,
   waitForElapsedTime,
 } from './test/appActions';
 import { readStorageKeys } from './test/browserState';
@@ -15,25 +15,25 @@ import { test } from './test/fixtures';
 test.beforeEach(({ page }) => page.goto('/'));
 
 test('a bird heard live is saved as a recording of that bird', async ({ page }) => {
-  await tapInOrder(page, 'record.live', 'live.bird.comyel', 'live.open.comyel');
+  await pressTestIds(page, 'record.live', 'live.bird.comyel', 'live.open.comyel');
 
   await expectBirdNetResult(page);
   await expect(findMatches(page).first()).toContainText('Common Yellowthroat');
 });
 
 test('leaving without saving deletes the live clips', async ({ page }) => {
-  await tapInOrder(page, 'record.live');
+  await pressTestIds(page, 'record.live');
   await expect.poll(() => readStorageKeys(page, 'files')).not.toEqual([]);
 
-  await tapInOrder(page, 'header.back', 'live.leave');
+  await pressTestIds(page, 'header.back', 'live.leave');
 
   await expect.poll(() => readStorageKeys(page, 'files')).toEqual([]);
 });
 
 test('recording works directly after live listening', async ({ page }) => {
-  await tapInOrder(page, 'record.live');
+  await pressTestIds(page, 'record.live');
   await findByTestId(page, 'live.bird.comyel').waitFor();
-  await tapInOrder(page, 'header.back', 'live.saveAndLeave');
+  await pressTestIds(page, 'header.back', 'live.saveAndLeave');
 
   await recordAndAnalyse(page);
 
@@ -54,7 +54,7 @@ test.describe('the Record screen of a small phone', () => {
   test('keeps its layout when capture starts', async ({ page }) => {
     const expectedBox = await findByTestId(page, 'record.live').boundingBox();
 
-    await tapInOrder(page, 'record.button');
+    await pressTestIds(page, 'record.button');
     await waitForElapsedTime(page, 1);
 
     expect(await findByTestId(page, 'record.live').boundingBox()).toEqual(expectedBox);

@@ -5,7 +5,7 @@ import {
   findByTestId,
   findMatches,
   recordAndAnalyse,
-  tapInOrder,
+  pressTestIds,
 } from './test/appActions';
 import { test } from './test/fixtures';
 import { selectPanelOption } from './test/panelActions';
@@ -16,7 +16,7 @@ function findLocationSwitch(page: Page) {
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await tapInOrder(page, 'tab.settings');
+  await pressTestIds(page, 'tab.settings');
 });
 
 test('Acceptance check 9: denied location reverts the switch and analysis works', async ({
@@ -28,7 +28,7 @@ test('Acceptance check 9: denied location reverts the switch and analysis works'
 
   await expect(page.getByText('Location is not allowed')).toBeVisible();
   await expect(findLocationSwitch(page)).not.toBeChecked();
-  await tapInOrder(page, 'tab.record');
+  await pressTestIds(page, 'tab.record');
   await recordAndAnalyse(page);
   await expectBirdNetResult(page);
   await expect(findMatches(page).first()).toContainText('Common Yellowthroat');
@@ -38,9 +38,9 @@ test('a recording stores the position selected in the panel', async ({ page }) =
   await selectPanelOption(page, 'Position', 'Seattle, Washington');
   await findLocationSwitch(page).click();
 
-  await tapInOrder(page, 'tab.record');
+  await pressTestIds(page, 'tab.record');
   await recordAndAnalyse(page);
 
-  await tapInOrder(page, 'results.detail');
+  await pressTestIds(page, 'results.detail');
   await expect(findByTestId(page, 'recordingDetail.screen')).toContainText(/47\.6.*122\.3/);
 });

@@ -6,7 +6,7 @@ import {
   findMatches,
   openLibrary,
   recordAndAnalyse,
-  tapInOrder,
+  pressTestIds,
   waitForElapsedTime,
 } from './test/appActions';
 import { monitorPlayback, readStorageKeys } from './test/browserState';
@@ -42,18 +42,18 @@ test('Acceptance check 1: a first recording in airplane mode is identified', asy
 test('Acceptance check 2: a recording of 2 s is discarded', async ({ page }) => {
   await findByTestId(page, 'record.button').waitFor();
 
-  await Promise.all([stopAtTwoSeconds(page), tapInOrder(page, 'record.button')]);
+  await Promise.all([stopAtTwoSeconds(page), pressTestIds(page, 'record.button')]);
 
   await expect(findByTestId(page, 'toast')).toHaveText('Recording too short');
-  await tapInOrder(page, 'tab.library');
+  await pressTestIds(page, 'tab.library');
   await expect(page.getByText('No recordings yet')).toBeVisible();
   expect(await readStorageKeys(page, 'files')).toEqual([]);
-  await tapInOrder(page, 'tab.settings');
+  await pressTestIds(page, 'tab.settings');
   await expect(findByTestId(page, 'settings.modelVersion')).toContainText('BirdNET V2.4');
 });
 
 test('Acceptance check 3: capture stops at 30 s and Results opens', async ({ page }) => {
-  await tapInOrder(page, 'record.button');
+  await pressTestIds(page, 'record.button');
 
   await expect(findByTestId(page, 'results.screen')).toBeVisible({ timeout: 120_000 });
   await expectBirdNetResult(page);
@@ -67,14 +67,14 @@ test('a recording is listed and playable after a reload', async ({ page }) => {
   await page.reload();
 
   const playedVolumes = await monitorPlayback(page);
-  await tapInOrder(page, 'tab.library');
+  await pressTestIds(page, 'tab.library');
   await expect(findByTestId(page, 'recording.card')).toHaveText([/Common Yellowthroat/]);
-  await tapInOrder(page, 'recording.card', 'player.recording.play');
+  await pressTestIds(page, 'recording.card', 'player.recording.play');
   await expect.poll(() => playedVolumes).toHaveLength(1);
 });
 
 test('a call ends the capture and its audio is analysed', async ({ page }) => {
-  await tapInOrder(page, 'record.button');
+  await pressTestIds(page, 'record.button');
   await waitForElapsedTime(page, 4);
 
   await pressPanelButton(page, 'Interrupt with a call');
@@ -85,10 +85,10 @@ test('a call ends the capture and its audio is analysed', async ({ page }) => {
 
 test('a full disk gives an error and leaves no file', async ({ page }) => {
   await selectPanelOption(page, 'Free space', 'Full');
-  await tapInOrder(page, 'record.button');
+  await pressTestIds(page, 'record.button');
   await waitForElapsedTime(page, 3);
 
-  await tapInOrder(page, 'record.button');
+  await pressTestIds(page, 'record.button');
 
   await expect(findByTestId(page, 'toast')).toContainText("We couldn't save that recording");
   expect(await readStorageKeys(page, 'files')).toEqual([]);

@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { createNodeAudioDecoder } from '../scripts/lib/nodeAudioDecoder';
-import { expectBirdNetResult, findByTestId, recordAndAnalyse, tapInOrder } from './test/appActions';
+import {
+  expectBirdNetResult,
+  findByTestId,
+  recordAndAnalyse,
+  pressTestIds,
+} from './test/appActions';
 import { test } from './test/fixtures';
 
 test('Acceptance check 11: the share sheet has the audio file and the caption', async ({
@@ -11,7 +16,7 @@ test('Acceptance check 11: the share sheet has the audio file and the caption', 
   await recordAndAnalyse(page);
   await expectBirdNetResult(page);
 
-  await tapInOrder(page, 'results.detail', 'recordingDetail.share');
+  await pressTestIds(page, 'results.detail', 'recordingDetail.share');
 
   await expect(findByTestId(page, 'shareSheet.caption')).toHaveText(
     /^Recorded .+, possibly Common Yellowthroat$/,

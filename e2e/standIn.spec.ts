@@ -4,7 +4,7 @@ import { fastify } from 'fastify';
 import { selectModel } from '../dev/previewServer/selectModel';
 import { STAND_IN_MODEL_VERSION } from '../dev/src/classifier/standInClassifier';
 import { ensureModel } from '../model/ensureModel';
-import { findByTestId, findMatches, recordAndAnalyse, tapInOrder } from './test/appActions';
+import { findByTestId, findMatches, recordAndAnalyse, pressTestIds } from './test/appActions';
 import { monitorPlayback } from './test/browserState';
 import { test } from './test/fixtures';
 import { pressPanelButton, runInPanel, selectPanelOption } from './test/panelActions';
@@ -42,7 +42,7 @@ test('a starter clip is the reference when no pack is installed', async ({ page 
   await selectPanelOption(page, 'Sound output', 'Wired headphones');
   await recordAndAnalyse(page, 10);
 
-  await tapInOrder(page, 'match.comyel', 'compare.reference.play');
+  await pressTestIds(page, 'match.comyel', 'compare.reference.play');
 
   await expect(findByTestId(page, 'compare.reference')).toContainText('HawkEars');
   await expect.poll(() => playedVolumes).toHaveLength(1);

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { findByTestId, tapInOrder } from './test/appActions';
+import { findByTestId, pressTestIds } from './test/appActions';
 import { test } from './test/fixtures';
 import { runInPanel, selectPanelOption } from './test/panelActions';
 
@@ -29,17 +29,17 @@ test('Acceptance check 10: a watch recording arrives as Pending and is analysed 
   page,
 }) => {
   const card = findByTestId(page, 'recording.card');
-  await tapInOrder(page, 'tab.library');
+  await pressTestIds(page, 'tab.library');
   await expect(page.getByText('No recordings yet')).toBeVisible();
 
   await selectPanelOption(page, 'Paired phone', 'In reach');
-  await tapInOrder(page, 'library.filter.pending');
+  await pressTestIds(page, 'library.filter.pending');
   await expect(card).toContainText('Pending');
   await expect(card).toHaveAccessibleName(/Watch/);
   await expectWatchText(page, 'No recordings waiting');
 
   await page.reload();
-  await tapInOrder(page, 'tab.library');
+  await pressTestIds(page, 'tab.library');
   await expect(card).toContainText('Common Yellowthroat');
 });
 

@@ -13,7 +13,7 @@ export function findMatches(app: AppView) {
   return findByTestId(app, /^match\./);
 }
 
-export async function tapInOrder(app: AppView, ...testIds: string[]) {
+export async function pressTestIds(app: AppView, ...testIds: string[]) {
   for (const testId of testIds) {
     await findByTestId(app, testId).first().click();
   }
@@ -32,15 +32,15 @@ export async function waitForElapsedTime(app: AppView, durationSec: number) {
 
 /** Records from the Record screen and waits until Results shows the analysis. */
 export async function recordAndAnalyse(app: AppView, durationSec = 4) {
-  await tapInOrder(app, 'record.button');
+  await pressTestIds(app, 'record.button');
   await waitForElapsedTime(app, durationSec);
-  await tapInOrder(app, 'record.button');
+  await pressTestIds(app, 'record.button');
   await findByTestId(app, 'analysis.modelVersion').waitFor();
 }
 
 /** Goes back from Results to the Library tab. */
 export async function openLibrary(app: AppView) {
-  await tapInOrder(app, 'header.back', 'tab.library');
+  await pressTestIds(app, 'header.back', 'tab.library');
 }
 
 export async function expectBirdNetResult(app: AppView) {

@@ -56,7 +56,7 @@ describe('searchSpecies', () => {
     expect(searchNames('warbler')[0]).toBe('Yellow-rumped Warbler');
   });
 
-  it('returns every species in order for a blank query', () => {
+  it('returns every species for a blank query', () => {
     expect(searchSpecies(' ')).toHaveLength(ALL_SPECIES.length);
   });
 
