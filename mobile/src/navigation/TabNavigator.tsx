@@ -15,7 +15,7 @@ import { settingsText } from '../i18n/settingsText';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { RecordScreen } from '../screens/RecordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { typography } from '../theme';
+import { spacing, typography } from '../theme';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
@@ -59,6 +59,7 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
+          end: -spacing.md,
           backgroundColor: colors.primary,
           color: colors.onPrimary,
           fontFamily: typography.badge.fontFamily,
