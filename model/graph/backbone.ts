@@ -1,5 +1,8 @@
-import type { Attributes, GraphBuilder, ValueName } from './graphBuilder';
-import type { TfliteModel, TfliteOperator, TfliteTensor } from './tfliteModel';
+import { applyAdapter } from './adapters';
+import type { AddedParameters } from './addedParameters';
+import type { Attributes, FloatTensor, GraphBuilder, ValueName } from './graphBuilder';
+import { addQuantisedWeights, addRounding, type Quantisation } from './quantisation';
+import type { TfliteModel, TfliteOperator } from './tfliteModel';
 
 const FIRST_OPERATOR_INDEX = 93;
 export const DENSE_OPERATOR_INDEX = 375;
@@ -29,18 +32,28 @@ const ACTIVATION_FIELDS: Partial<Record<number, number>> = {
 const SAME_PADDING = 0;
 const RELU_ACTIVATION = 1;
 
-/** They only restore the axes that a mean drops, and GlobalAveragePool keeps those. */
-const SKIPPED_CODES = [OPERATOR_CODES.shape, OPERATOR_CODES.stridedSlice, OPERATOR_CODES.pack];
+/**
+ * Padding becomes an attribute of the next convolution. The others only restore the axes that a
+ * mean drops, and GlobalAveragePool keeps those.
+ */
+const SKIPPED_CODES = [
+  OPERATOR_CODES.pad,
+  OPERATOR_CODES.reshape,
+  OPERATOR_CODES.shape,
+  OPERATOR_CODES.stridedSlice,
+  OPERATOR_CODES.pack,
+];
 
 type Conversion = {
   graph: GraphBuilder;
   network: TfliteModel;
+  parameters?: AddedParameters;
   /** The ONNX value of each TFLite activation, by tensor index. */
   activations: Record<number, ValueName>;
 };
 
 /** Reorders [count, height, width, channels] to [count, channels, height, width]. */
-function moveChannelsFirst({ shape, values }: TfliteTensor): Float32Array {
+function moveChannelsFirst({ shape, values }: FloatTensor): Float32Array {
   const [, height, width, channelCount] = shape;
   const area = height * width;
   return values.map((_, index) => {
@@ -65,20 +78,73 @@ function readPoolAttributes(operator: TfliteOperator): Attributes {
   };
 }
 
+/** Returns undefined for an activation that stays FP32. */
+function findQuantisation(
+  { parameters }: Conversion,
+  tensorIndex: number,
+): Quantisation | undefined {
+  const name = `quantization.${tensorIndex}`;
+  if (!parameters?.hasTensor(name)) {
+    return undefined;
+  }
+  const [scale, zeroPoint] = parameters.readTensor(name).values;
+  return { scale, zeroPoint };
+}
+
+/** Returns the kernel as [filters, channels per group, height, width], with its adapter added. */
+function readKernel({ network, parameters }: Conversion, operator: TfliteOperator): FloatTensor {
+  const [, kernelIndex] = operator.inputIndices;
+  const original = network.readFloatTensor(kernelIndex);
+  const [filterCount, height, width, channelCount] = original.shape;
+  const counts = isDepthwise(operator) ? [channelCount, 1] : [filterCount, channelCount];
+  const kernel = { shape: [...counts, height, width], values: moveChannelsFirst(original) };
+  if (!parameters?.hasTensor(`adapters.up.${kernelIndex}`)) {
+    return kernel;
+  }
+  const up = parameters.readTensor(`adapters.up.${kernelIndex}`);
+  return applyAdapter(kernel, up, parameters.readTensor(`adapters.down.${kernelIndex}`));
+}
+
+function isDepthwise({ code }: TfliteOperator): boolean {
+  return code === OPERATOR_CODES.depthwiseConvolution;
+}
+
 function addConvolution(conversion: Conversion, operator: TfliteOperator): ValueName {
   const { graph, network, activations } = conversion;
-  const [inputIndex, kernelIndex, biasIndex] = operator.inputIndices;
-  const kernel = network.readFloatTensor(kernelIndex);
+  const [inputIndex, , biasIndex] = operator.inputIndices;
+  const kernel = readKernel(conversion, operator);
   const bias = network.readFloatTensor(biasIndex);
-  const [, height, width, channelCount] = kernel.shape;
-  const group = operator.code === OPERATOR_CODES.depthwiseConvolution ? channelCount : 1;
-  const kernelShape = [bias.values.length, channelCount / group, height, width];
-  const inputs = [
-    activations[inputIndex],
-    graph.addHalfFloats(moveChannelsFirst(kernel), kernelShape),
-    graph.addFloats(bias.values, bias.shape),
-  ];
-  return graph.addNode('Conv', inputs, { ...readStrideAttributes(operator), group });
+  const { sourceIndex, ...padding } = resolveInput(network, inputIndex);
+  const inputQuantisation = findQuantisation(conversion, sourceIndex);
+  const weights =
+    inputQuantisation && findQuantisation(conversion, operator.outputIndex)
+      ? addQuantisedWeights(graph, kernel, bias, inputQuantisation.scale)
+      : [
+          graph.addHalfFloats(kernel.values, kernel.shape),
+          graph.addFloats(bias.values, bias.shape),
+        ];
+  return graph.addNode('Conv', [activations[sourceIndex], ...weights], {
+    ...readStrideAttributes(operator),
+    ...padding,
+    group: isDepthwise(operator) ? kernel.shape[0] : 1,
+  });
+}
+
+/** Follows a convolution's input back through a skipped pad or reshape operator. */
+function resolveInput(
+  network: TfliteModel,
+  tensorIndex: number,
+): { sourceIndex: number; pads?: number[] } {
+  const producer = network.operators.find(({ outputIndex }) => outputIndex === tensorIndex);
+  if (producer?.code === OPERATOR_CODES.reshape) {
+    return { sourceIndex: producer.inputIndices[0] };
+  }
+  if (producer?.code !== OPERATOR_CODES.pad) {
+    return { sourceIndex: tensorIndex };
+  }
+  const [sourceIndex, paddingIndex] = producer.inputIndices;
+  const [, , top, bottom, left, right] = network.readIntegerTensor(paddingIndex);
+  return { sourceIndex, pads: [top, left, bottom, right] };
 }
 
 /** Each operand of an elementwise operator is an activation or one constant per channel. */
@@ -91,14 +157,6 @@ function addOperands(conversion: Conversion, operator: TfliteOperator): ValueNam
     const { values } = network.readFloatTensor(tensorIndex);
     return graph.addFloats(values, [values.length, 1, 1]);
   });
-}
-
-function addPadding(conversion: Conversion, operator: TfliteOperator): ValueName {
-  const { graph, network, activations } = conversion;
-  const [inputIndex, paddingIndex] = operator.inputIndices;
-  const [, , top, bottom, left, right] = network.readIntegerTensor(paddingIndex);
-  const pads = graph.addIntegers([0, 0, top, left, 0, 0, bottom, right]);
-  return graph.addNode('Pad', [activations[inputIndex], pads]);
 }
 
 function addOperator(conversion: Conversion, operator: TfliteOperator): ValueName {
@@ -122,10 +180,6 @@ function addOperator(conversion: Conversion, operator: TfliteOperator): ValueNam
       return addNode('MaxPool', [input], readPoolAttributes(operator));
     case OPERATOR_CODES.mean:
       return addNode('GlobalAveragePool', [input]);
-    case OPERATOR_CODES.pad:
-      return addPadding(conversion, operator);
-    case OPERATOR_CODES.reshape:
-      return input;
     default:
       throw new Error(`Unsupported TFLite operator code ${operator.code}`);
   }
@@ -141,15 +195,19 @@ export function addBackbone(
   graph: GraphBuilder,
   network: TfliteModel,
   spectrograms: ValueName,
+  parameters?: AddedParameters,
 ): ValueName {
   const operators = network.operators
     .slice(FIRST_OPERATOR_INDEX, DENSE_OPERATOR_INDEX)
     .filter(({ code }) => !SKIPPED_CODES.includes(code));
   const activations = { [operators[0].inputIndices[0]]: spectrograms };
+  const conversion = { graph, network, parameters, activations };
   for (const operator of operators) {
-    const value = addOperator({ graph, network, activations }, operator);
-    activations[operator.outputIndex] = hasFusedRelu(operator)
-      ? graph.addNode('Relu', [value])
+    const result = addOperator(conversion, operator);
+    const value = hasFusedRelu(operator) ? graph.addNode('Relu', [result]) : result;
+    const quantisation = findQuantisation(conversion, operator.outputIndex);
+    activations[operator.outputIndex] = quantisation
+      ? addRounding(graph, value, quantisation)
       : value;
   }
   return graph.addNode('Flatten', [activations[operators[operators.length - 1].outputIndex]]);

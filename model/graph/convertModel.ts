@@ -3,62 +3,79 @@ import { OTHER_SOUNDS } from '../../mobile/src/analysis/otherSounds';
 import { WINDOW_SEC } from '../../mobile/src/analysis/windows';
 import { SAMPLE_RATE_HZ } from '../../mobile/src/constants/limits';
 import type { Weights } from '../weights/weightFiles';
+import { type AddedParameters, readAddedParameters } from './addedParameters';
 import { addBackbone } from './backbone';
-import { addFrontEnd } from './frontEnd';
-import { createGraphBuilder } from './graphBuilder';
-import { type LabelGroups, readOutputLabels } from './outputLabels';
+import { addCalibration } from './calibration';
+import { addDenoiser } from './denoiser';
+import { addFrontEnd, addNormalisation } from './frontEnd';
+import { createGraphBuilder, type ValueName } from './graphBuilder';
+import { readOutputLabels } from './outputLabels';
 import { addOutputLayer } from './outputLayer';
 import { addSignalLevels } from './signalLevels';
 import { parseTfliteModel } from './tfliteModel';
 
-const MODEL_DESCRIPTION = {
-  version: 'BirdNET V2.4 (Yardsong 1)',
+const ATTRIBUTION = {
   license: 'CC BY-NC-SA 4.0',
   credit:
     'K. Lisa Yang Center for Conservation Bioacoustics, Cornell Lab of Ornithology, ' +
     'and Chemnitz University of Technology',
-  // docs/classifier.md gives the precision measured at each level.
-  confidenceThresholds: { likely: 0.4, veryLikely: 0.7 },
 };
 
 export type ConvertedModel = { graph: Uint8Array; manifest: ModelManifest };
 
-/**
- * Converts BirdNET to an ONNX graph that analyses one window. With BirdNET's own `sampleRateHz` of
- * 48,000 the graph computes the same function as the original.
- */
+function createManifest(parameters: AddedParameters, speciesIds: string[]): ModelManifest {
+  const [revision] = parameters.readTensor('revision').values;
+  const [likely, veryLikely] = parameters.readTensor('calibration.confidence_percents').values;
+  return {
+    version: `BirdNET V2.4 (Yardsong ${revision})`,
+    ...ATTRIBUTION,
+    confidenceThresholds: { likely: likely / 100, veryLikely: veryLikely / 100 },
+    sampleRateHz: SAMPLE_RATE_HZ,
+    windowSec: WINDOW_SEC,
+    otherSounds: OTHER_SOUNDS,
+    speciesIds,
+  };
+}
+
+/** Combines BirdNET and the added `parameters` into an ONNX graph that analyses one window. */
 export function convertModel(
   weights: Weights,
-  sampleRateHz: number = SAMPLE_RATE_HZ,
+  parameters: AddedParameters = readAddedParameters(),
 ): ConvertedModel {
   const network = parseTfliteModel(weights.network);
-  const { speciesIds, speciesGroups, otherSoundGroups } = readOutputLabels(weights.labels);
+  const { speciesIds, speciesGroups, findSoundGroup } = readOutputLabels(weights.labels);
   const graph = createGraphBuilder('classifier');
 
-  const samples = graph.addInput('samples', [1, WINDOW_SEC * sampleRateHz]);
+  const samples = graph.addInput('samples', [1, WINDOW_SEC * SAMPLE_RATE_HZ]);
   const { rmsLevel, clippedFraction, signalMask } = addSignalLevels(graph, samples);
-  const spectrograms = addFrontEnd(graph, network, samples, sampleRateHz);
-  const embedding = addBackbone(graph, network, spectrograms);
+  const signal = addNormalisation(graph, samples);
+  const noisySpectrograms = addFrontEnd(graph, network, signal, SAMPLE_RATE_HZ);
+  const { spectrograms, speechLogit } = addDenoiser(graph, parameters, signal, noisySpectrograms);
+  const embedding = addBackbone(graph, network, spectrograms, parameters);
 
-  function addProbabilityOutput(name: string, groups: LabelGroups): void {
-    const logits = addOutputLayer(graph, network, embedding, groups);
+  const speciesLogits = addOutputLayer(graph, network, embedding, speciesGroups);
+  const otherSoundLogits = OTHER_SOUNDS.map((sound) =>
+    sound === 'speech'
+      ? speechLogit
+      : addOutputLayer(graph, network, embedding, [findSoundGroup(sound)]),
+  );
+
+  function addProbabilityOutput(name: string, logits: ValueName, length: number): void {
     const probabilities = graph.addNode('Mul', [graph.addNode('Sigmoid', [logits]), signalMask]);
-    graph.addOutput(name, probabilities, [1, groups.length]);
+    graph.addOutput(name, probabilities, [1, length]);
   }
 
-  addProbabilityOutput('species', speciesGroups);
-  addProbabilityOutput('otherSounds', otherSoundGroups);
+  addProbabilityOutput(
+    'species',
+    addCalibration(graph, parameters, speciesLogits),
+    speciesIds.length,
+  );
+  addProbabilityOutput(
+    'otherSounds',
+    graph.addNode('Concat', otherSoundLogits, { axis: 1 }),
+    OTHER_SOUNDS.length,
+  );
   graph.addOutput('rmsLevel', rmsLevel, [1, 1]);
   graph.addOutput('clippedFraction', clippedFraction, [1, 1]);
-
-  return {
-    graph: graph.serialiseGraph(),
-    manifest: {
-      ...MODEL_DESCRIPTION,
-      sampleRateHz,
-      windowSec: WINDOW_SEC,
-      otherSounds: OTHER_SOUNDS,
-      speciesIds,
-    },
-  };
+  return { graph: graph.serialiseGraph(), manifest: createManifest(parameters, speciesIds) };
 }

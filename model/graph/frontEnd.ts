@@ -1,6 +1,6 @@
 import { WINDOW_SEC } from '../../mobile/src/analysis/windows';
-import type { GraphBuilder, ValueName } from './graphBuilder';
-import type { TfliteModel, TfliteTensor } from './tfliteModel';
+import type { FloatTensor, GraphBuilder, ValueName } from './graphBuilder';
+import type { TfliteModel } from './tfliteModel';
 
 export const BIRDNET_SAMPLE_RATE_HZ = 48_000;
 
@@ -10,13 +10,32 @@ type Spectrogram = {
   hopLength: number;
   melTensorIndex: number;
   exponentTensorIndex: number;
+  /** True when the bands end at 3 kHz, so that a decimated signal gives the same values. */
+  isLowBand: boolean;
 };
 
 const SPECTROGRAMS: Spectrogram[] = [
-  { frameLength: 2048, hopLength: 278, melTensorIndex: 166, exponentTensorIndex: 165 },
-  { frameLength: 1024, hopLength: 280, melTensorIndex: 168, exponentTensorIndex: 167 },
+  {
+    frameLength: 2048,
+    hopLength: 278,
+    melTensorIndex: 166,
+    exponentTensorIndex: 165,
+    isLowBand: true,
+  },
+  {
+    frameLength: 1024,
+    hopLength: 280,
+    melTensorIndex: 168,
+    exponentTensorIndex: 167,
+    isLowBand: false,
+  },
 ];
-const FRAME_COUNT = 511;
+export const BAND_COUNT = 96;
+export const FRAME_COUNT = 511;
+/** 48 samples per hop are about 8.3 kHz, which leaves the 0-3 kHz bands a wide transition band. */
+const DECIMATED_HOP_LENGTH = 48;
+/** Half the length of the decimation filter, in decimated samples. */
+const DECIMATION_RADIUS = 11;
 const RANGE_EPSILON = 1e-6;
 /** Keeps the logarithm finite. */
 const MIN_POWER = 1e-30;
@@ -30,7 +49,7 @@ const ALIASED_BIN_GAIN = 0.5;
  * The Hann window, the real part of the DFT and the mel matrix are all linear, so their product is
  * one filter per band. Returns those filters sampled at `sampleRateHz`, highest band first.
  */
-function foldFilters(mel: TfliteTensor, frameLength: number, sampleRateHz: number): TfliteTensor {
+function foldFilters(mel: FloatTensor, frameLength: number, sampleRateHz: number): FloatTensor {
   const [bandCount, binCount] = mel.shape;
   const rateRatio = sampleRateHz / BIRDNET_SAMPLE_RATE_HZ;
   const tapCount = Math.round(frameLength * rateRatio);
@@ -52,13 +71,14 @@ function foldFilters(mel: TfliteTensor, frameLength: number, sampleRateHz: numbe
   return { shape: [bandCount, 1, tapCount], values: new Float32Array(filters) };
 }
 
-/** Scales the window so that its minimum is -1 and its maximum is 1. */
-function addNormalisation(graph: GraphBuilder, samples: ValueName): ValueName {
+/** Scales the window so that its minimum is -1 and its maximum is 1. Returns [1, 1, samples]. */
+export function addNormalisation(graph: GraphBuilder, samples: ValueName): ValueName {
   const { addNode, addScalar } = graph;
   const shifted = addNode('Sub', [samples, addNode('ReduceMin', [samples], { axes: [1] })]);
   const range = addNode('ReduceMax', [shifted], { axes: [1] });
   const scale = addNode('Div', [addScalar(2), addNode('Add', [range, addScalar(RANGE_EPSILON)])]);
-  return addNode('Sub', [addNode('Mul', [shifted, scale]), addScalar(1)]);
+  const normalised = addNode('Sub', [addNode('Mul', [shifted, scale]), addScalar(1)]);
+  return graph.addReshape(normalised, [1, 1, -1]);
 }
 
 /** Returns `(value²)^exponent`, through Log and Exp because the runtime vectorises them. */
@@ -68,27 +88,79 @@ function addCompression(graph: GraphBuilder, value: ValueName, exponent: number)
   return addNode('Exp', [addNode('Mul', [addNode('Log', [power]), addScalar(exponent)])]);
 }
 
-/** Replaces BirdNET's operators 0 to 92. Maps samples [1, length] to spectrograms [1, 2, 96, 511]. */
+/** Returns one Blackman-windowed sinc for each decimated sample of a hop of `stride` samples. */
+function createDecimationFilters(stride: number, margin: number): FloatTensor {
+  const step = stride / DECIMATED_HOP_LENGTH;
+  const tapCount = stride + 2 * margin;
+  const values = new Float32Array(DECIMATED_HOP_LENGTH * tapCount).map((_, index) => {
+    const distance = ((index % tapCount) - margin) / step - Math.floor(index / tapCount);
+    const angle = Math.PI * Math.min(1, Math.abs(distance) / DECIMATION_RADIUS);
+    const blackman = 0.42 + 0.5 * Math.cos(angle) + 0.08 * Math.cos(2 * angle);
+    const sinc = distance === 0 ? 1 : Math.sin(Math.PI * distance) / (Math.PI * distance);
+    return (blackman * sinc) / step;
+  });
+  return { shape: [DECIMATED_HOP_LENGTH, 1, tapCount], values };
+}
+
+type Filterbank = { mel: FloatTensor; frameLength: number; stride: number; sampleRateHz: number };
+
+function addFilterbank(graph: GraphBuilder, signal: ValueName, filterbank: Filterbank): ValueName {
+  const { mel, frameLength, stride, sampleRateHz } = filterbank;
+  const { values, shape } = foldFilters(mel, frameLength, sampleRateHz);
+  // A stride that was rounded up puts the end of the last frame past the end of the window.
+  const paddingLength = (FRAME_COUNT - 1) * stride + shape[2] - WINDOW_SEC * sampleRateHz;
+  return graph.addNode('Conv', [signal, graph.addFloats(values, shape)], {
+    strides: [stride],
+    pads: [0, Math.max(0, paddingLength)],
+  });
+}
+
+/** Equals `addFilterbank` at half the cost: the samples of each decimated hop become channels. */
+function addDecimatedFilterbank(
+  graph: GraphBuilder,
+  signal: ValueName,
+  filterbank: Filterbank,
+): ValueName {
+  const { mel, frameLength, stride, sampleRateHz } = filterbank;
+  const filters = foldFilters(mel, frameLength, (sampleRateHz * DECIMATED_HOP_LENGTH) / stride);
+  const hopsPerFrame = Math.ceil(filters.shape[2] / DECIMATED_HOP_LENGTH);
+  const paddedFilters = graph.addNode('Pad', [
+    graph.addFloats(filters.values, filters.shape),
+    graph.addIntegers([0, 0, 0, 0, 0, hopsPerFrame * DECIMATED_HOP_LENGTH - filters.shape[2]]),
+  ]);
+  const filtersByHop = graph.addReshape(paddedFilters, [BAND_COUNT, 1, hopsPerFrame, -1]);
+  const kernel = graph.addNode('Transpose', [filtersByHop], { perm: [0, 3, 1, 2] });
+
+  const margin = Math.ceil((DECIMATION_RADIUS * stride) / DECIMATED_HOP_LENGTH);
+  const { values, shape } = createDecimationFilters(stride, margin);
+  const paddingLength = (FRAME_COUNT - 1 + hopsPerFrame) * stride - WINDOW_SEC * sampleRateHz;
+  const hops = graph.addNode('Conv', [signal, graph.addFloats(values, shape)], {
+    strides: [stride],
+    pads: [margin, margin + paddingLength],
+  });
+  return graph.addNode('Conv', [graph.addReshape(hops, [1, DECIMATED_HOP_LENGTH, 1, -1]), kernel]);
+}
+
+/** Returns BirdNET's spectrograms of the normalised `signal`, [1, 2, BAND_COUNT, FRAME_COUNT]. */
 export function addFrontEnd(
   graph: GraphBuilder,
   network: TfliteModel,
-  samples: ValueName,
+  signal: ValueName,
   sampleRateHz: number,
 ): ValueName {
-  const channelAxis = graph.addIntegers([1]);
-  const signal = graph.addNode('Unsqueeze', [addNormalisation(graph, samples), channelAxis]);
   const channels = SPECTROGRAMS.map((spectrogram) => {
+    const { frameLength, hopLength, isLowBand } = spectrogram;
     const mel = network.readFloatTensor(spectrogram.melTensorIndex);
     const [exponent] = network.readFloatTensor(spectrogram.exponentTensorIndex).values;
-    const { values, shape } = foldFilters(mel, spectrogram.frameLength, sampleRateHz);
-    const stride = Math.round((spectrogram.hopLength * sampleRateHz) / BIRDNET_SAMPLE_RATE_HZ);
-    // A stride that was rounded up puts the end of the last frame past the end of the window.
-    const paddingLength = (FRAME_COUNT - 1) * stride + shape[2] - WINDOW_SEC * sampleRateHz;
-    const bands = graph.addNode('Conv', [signal, graph.addFloats(values, shape)], {
-      strides: [stride],
-      pads: [0, Math.max(0, paddingLength)],
-    });
-    return graph.addNode('Unsqueeze', [addCompression(graph, bands, exponent), channelAxis]);
+    const stride = Math.round((hopLength * sampleRateHz) / BIRDNET_SAMPLE_RATE_HZ);
+    const addBands = isLowBand ? addDecimatedFilterbank : addFilterbank;
+    const bands = addBands(graph, signal, { mel, frameLength, stride, sampleRateHz });
+    return graph.addReshape(addCompression(graph, bands, exponent), [
+      1,
+      1,
+      BAND_COUNT,
+      FRAME_COUNT,
+    ]);
   });
   return graph.addNode('Concat', channels, { axis: 1 });
 }

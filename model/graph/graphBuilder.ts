@@ -4,7 +4,7 @@ import { onnx } from 'onnx-proto';
 const IR_VERSION = 8;
 const OPSET_VERSION = 17;
 
-const { FLOAT, FLOAT16, INT64 } = onnx.TensorProto.DataType;
+const { FLOAT, FLOAT16, INT8, UINT8, INT32, INT64 } = onnx.TensorProto.DataType;
 const { INT, INTS, STRING } = onnx.AttributeProto.AttributeType;
 
 /** The name of a tensor in the graph. */
@@ -16,6 +16,11 @@ export type Shape = (number | string)[];
 /** Numbers are integers. */
 export type Attributes = Record<string, number | number[] | string>;
 
+export type FloatTensor = { shape: number[]; values: Float32Array };
+
+/** Quantised values. */
+type Levels = Int8Array | Uint8Array | Int32Array;
+
 export type GraphBuilder = {
   addInput: (name: string, shape: Shape) => ValueName;
   addOutput: (name: string, value: ValueName, shape: Shape) => void;
@@ -26,8 +31,19 @@ export type GraphBuilder = {
   /** Stores `values` as FP16. The runtime converts them to FP32 once, when it loads the graph. */
   addHalfFloats: (values: ArrayLike<number>, shape: number[]) => ValueName;
   addIntegers: (values: number[], shape?: number[]) => ValueName;
+  addLevels: (levels: Levels, shape: number[]) => ValueName;
+  /** One size may be -1, which stands for the remainder. */
+  addReshape: (value: ValueName, shape: number[]) => ValueName;
+  addSlice: (value: ValueName, range: { axis: number; start: number; end?: number }) => ValueName;
   serialiseGraph: () => Uint8Array;
 };
+
+function getDataType(levels: Levels): number {
+  if (levels instanceof Int32Array) {
+    return INT32;
+  }
+  return levels instanceof Int8Array ? INT8 : UINT8;
+}
 
 function createAttribute(name: string, value: Attributes[string]): onnx.IAttributeProto {
   if (typeof value === 'string') {
@@ -67,8 +83,13 @@ export function createGraphBuilder(graphName: string): GraphBuilder {
     return addNode('Cast', [value], { to: FLOAT });
   }
 
+  function addIntegers(values: number[], shape = [values.length]): ValueName {
+    return addConstant(INT64, shape, BigInt64Array.from(values, BigInt).buffer);
+  }
+
   return {
     addNode,
+    addIntegers,
     addCastToFloat,
     addInput: (name, shape) => {
       input.push(createValueInfo(name, shape));
@@ -82,8 +103,10 @@ export function createGraphBuilder(graphName: string): GraphBuilder {
     addFloats: (values, shape) => addConstant(FLOAT, shape, new Float32Array(values).buffer),
     addHalfFloats: (values, shape) =>
       addCastToFloat(addConstant(FLOAT16, shape, new Float16Array(values).buffer)),
-    addIntegers: (values, shape = [values.length]) =>
-      addConstant(INT64, shape, BigInt64Array.from(values, BigInt).buffer),
+    addLevels: (levels, shape) => addConstant(getDataType(levels), shape, levels.buffer),
+    addReshape: (value, shape) => addNode('Reshape', [value, addIntegers(shape)]),
+    addSlice: (value, { axis, start, end = Number.MAX_SAFE_INTEGER }) =>
+      addNode('Slice', [value, addIntegers([start]), addIntegers([end]), addIntegers([axis])]),
     serialiseGraph: () =>
       onnx.ModelProto.encode({
         irVersion: IR_VERSION,

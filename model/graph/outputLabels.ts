@@ -1,27 +1,27 @@
 import { parse as parseCsv } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';
 
-import { OTHER_SOUNDS } from '../../mobile/src/analysis/otherSounds';
 import type { OtherSound } from '../../mobile/src/types/recording';
 import { NON_BIRD_LABELS_PATH, SPECIES_LIST_PATH } from '../paths';
 
 /** For each element of an output, the indices of the BirdNET labels whose maximum it takes. */
 export type LabelGroups = number[][];
 
+/** The denoiser detects speech. */
+type BirdnetSound = Exclude<OtherSound, 'speech'>;
+
 export type OutputLabels = {
   speciesIds: string[];
   speciesGroups: LabelGroups;
-  /** In the order of OTHER_SOUNDS. */
-  otherSoundGroups: LabelGroups;
+  findSoundGroup: (sound: BirdnetSound) => number[];
 };
 
 /** Applied to the non-bird labels, which have the form `Scientific name_Common name`. */
-const OTHER_SOUND_PATTERNS: Record<OtherSound, RegExp> = {
+const OTHER_SOUND_PATTERNS: Record<BirdnetSound, RegExp> = {
   frog: /(Frog|Treefrog|Toad|Spadefoot|Peeper)$/,
   insect: /(Cricket|Katydid|Trig|Conehead|Shieldback|Angle-wing|Bee)$|^(Gryllus|Miogryllus) /,
   squirrel: /(Squirrel|Chipmunk)$/,
   dog: /^Dog_/,
-  speech: /^Human vocal_/,
   machine: /^(Engine|Power tools|Siren)_/,
 };
 
@@ -49,8 +49,7 @@ export function readOutputLabels(labelFile: Uint8Array): OutputLabels {
   return {
     speciesIds: speciesRows.map((row) => row.species_id),
     speciesGroups: speciesRows.map((row) => row.birdnet_labels.split(';').map(findLabelIndex)),
-    otherSoundGroups: OTHER_SOUNDS.map((sound) =>
+    findSoundGroup: (sound) =>
       nonBirdLabels.filter((label) => OTHER_SOUND_PATTERNS[sound].test(label)).map(findLabelIndex),
-    ),
   };
 }

@@ -1,5 +1,7 @@
 import { ByteBuffer } from 'flatbuffers';
 
+import type { FloatTensor } from './graphBuilder';
+
 export type TfliteOperator = {
   /** A value of the schema's BuiltinOperator enum. */
   code: number;
@@ -10,11 +12,9 @@ export type TfliteOperator = {
   readIntegerOption: (fieldIndex: number) => number;
 };
 
-export type TfliteTensor = { shape: number[]; values: Float32Array };
-
 export type TfliteModel = {
   operators: TfliteOperator[];
-  readFloatTensor: (tensorIndex: number) => TfliteTensor;
+  readFloatTensor: (tensorIndex: number) => FloatTensor;
   readIntegerTensor: (tensorIndex: number) => number[];
 };
 
