@@ -10,16 +10,16 @@ describe('detectSpecies', () => {
     expect(detectCardinal([0, 0, 0, 0, 0.9]).isListable).toBe(true);
   });
 
-  it('lists a species whose score over three windows is likely', () => {
-    expect(detectCardinal([0.5, 0, 0.5, 0, 0.5]).isListable).toBe(true);
+  it('lists a species whose score over three windows is confident', () => {
+    expect(detectCardinal([0.25, 0, 0.25, 0, 0.25]).isListable).toBe(true);
   });
 
   it('does not list a species after one likely window', () => {
-    expect(detectCardinal([0, 0, 0, 0, 0.6]).isListable).toBe(false);
+    expect(detectCardinal([0, 0, 0, 0, 0.5]).isListable).toBe(false);
   });
 
   it('requires the same evidence in the first window of a stream', () => {
-    expect(detectCardinal([0.6]).isListable).toBe(false);
+    expect(detectCardinal([0.5]).isListable).toBe(false);
   });
 
   it('ignores a species that is silent in the newest window', () => {

@@ -32,14 +32,14 @@ export function createClipAnalyser(
 }
 
 /**
- * Half an hour has 1,200 windows, so the score that is confident for one recording would fill the
- * list with false birds. A species needs one very likely window, or a likely score over three.
+ * Half an hour has 1,200 windows, so listing every confident window would fill the list with false
+ * birds. A species needs one very likely window, or a confident score over three.
  */
 export function detectSpecies(
   output: ClassifierOutput,
   isSpeciesAbsent?: (speciesId: string) => boolean,
 ): LiveDetection[] {
-  const { windows, confidenceThresholds } = output;
+  const { windows } = output;
   const windowMatches = rankMatches({ ...output, windows: windows.slice(-1) }, isSpeciesAbsent);
   const windowFraction = Math.min(1, windows.length / POOLED_WINDOW_COUNT);
   return rankMatches(output, isSpeciesAbsent).flatMap((clipMatch) => {
@@ -49,9 +49,7 @@ export function detectSpecies(
       return [];
     }
     const clipScore = clipMatch.score * windowFraction;
-    // The season factor keeps every score of an unusual species below `likely`.
-    const minClipScore = isUnusual ? MIN_CONFIDENT_SCORE : confidenceThresholds.likely;
-    const isListable = windowMatch.confidence === 'veryLikely' || clipScore >= minClipScore;
+    const isListable = windowMatch.confidence === 'veryLikely' || clipScore >= MIN_CONFIDENT_SCORE;
     return { speciesId, confidence, isUnusual, clipScore, isListable };
   });
 }
