@@ -78,7 +78,7 @@ def sum_cross_entropy(logits: Tensor, targets: Tensor, weights: Tensor | None = 
 
 
 def create_mask_stage(recognizer: Recognizer) -> Stage:
-    optimizer = torch.optim.Adam(recognizer.denoiser.network.parameters(), 3e-3, betas=ADAM_BETAS)
+    optimizer = torch.optim.Adam(recognizer.denoiser.network.parameters(), 1e-3, betas=ADAM_BETAS)
     return Stage(optimizer, partial(compute_mask_loss, recognizer))
 
 

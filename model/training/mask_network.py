@@ -64,6 +64,8 @@ class MaskNetwork(nn.Module):
         self.speech_head = nn.Conv2d(32, 1, 1)
         for layer in (self.stem, *self.encoders, *self.decoders, self.refine):
             nn.init.kaiming_normal_(layer.get_parameter("weight"), a=0.7)
+        # Most cells hold noise. From a neutral start, the first steps saturate every mask at zero.
+        nn.init.constant_(self.head.get_parameter("bias"), -2)
 
     def forward(self, power: Tensor) -> tuple[Tensor, Tensor]:
         """Returns the logits of two masks of the size of `power`, and the logit of speech.

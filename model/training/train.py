@@ -43,7 +43,7 @@ def parse_arguments() -> argparse.Namespace:
     add_argument("--speech", type=Path, required=True, nargs="+", help="recordings of speech")
     add_argument("--non-bird", type=Path, default=[], nargs="+", help="sounds of other sources")
     add_argument("--export", type=Path, help="the server's training export, unzipped")
-    add_argument("--steps", type=int, default=2500, help="distillation steps of 32 windows")
+    add_argument("--steps", type=int, default=1200, help="distillation steps of 32 windows")
     add_argument("--examples", type=int, default=14_000, help="clean windows, 130 kB each")
     add_argument("--mask-steps", type=int, default=0, help="above 0, start from random parameters")
     add_argument("--seed", type=int, default=0)

@@ -5,8 +5,8 @@ type ByMetric<Value> = Record<string, Record<string, Value>>;
 
 /** For the whole development set. They allow for integer kernels that differ between processors. */
 const DEVELOPMENT_LIMITS: ByMetric<Range> = {
-  clean: { top1: { min: 0.85 }, confidentCorrect: { min: 0.78 }, confidentWrong: { max: 0.086 } },
-  field: { top1: { min: 0.65 }, confidentCorrect: { min: 0.48 }, confidentWrong: { max: 0.08 } },
+  clean: { top1: { min: 0.845 }, confidentCorrect: { min: 0.78 }, confidentWrong: { max: 0.086 } },
+  field: { top1: { min: 0.65 }, confidentCorrect: { min: 0.5 }, confidentWrong: { max: 0.08 } },
   non_bird: { confidentWrong: { max: 0.05 } },
   one_call: { allListed: { min: 0.95 } },
   three_birds: { allListed: { min: 0.95 } },

@@ -11,14 +11,14 @@ export type AnalysisSummary = {
 };
 
 /** Low, because a missed conversation is a privacy fault and a false warning costs little. */
-const MIN_SPEECH_PROBABILITY = 0.3;
-/** Speech and machines need more, because barking, thunder and bells raise their probabilities too. */
+const MIN_SPEECH_PROBABILITY = 0.2;
+/** Speech and machines need more, because frogs, thunder and bells raise their probabilities too. */
 const MIN_REASON_PROBABILITIES: Record<OtherSound, number> = {
-  frog: 0.1,
+  frog: 0.03,
   insect: 0.1,
   squirrel: 0.1,
   dog: 0.1,
-  speech: 0.7,
+  speech: 0.9,
   machine: 0.3,
 };
 /** -60 dBFS. */
