@@ -4,6 +4,8 @@ import { fetchBlob } from '../fetchBlob';
 import type { PreviewEnvironment } from '../previewEnvironment';
 
 const CHOSEN_FILE_KEY = 'chosenAudioFile';
+/** A shorter clip is followed by a pause, as a real call is. Without one it resembles steady noise. */
+const MIN_LOOP_SEC = 4;
 
 /** Voice processing removes bird song as noise. */
 const MICROPHONE_CONSTRAINTS = {
@@ -30,7 +32,13 @@ async function openMicrophone(context: AudioContext, onEnded: () => void): Promi
   return { node, release: () => track.stop() };
 }
 
-function startLoop(context: AudioContext, buffer: AudioBuffer): AudioSource {
+function startLoop(context: AudioContext, clip: AudioBuffer): AudioSource {
+  const { numberOfChannels, sampleRate } = clip;
+  const length = Math.max(clip.length, MIN_LOOP_SEC * sampleRate);
+  const buffer = context.createBuffer(numberOfChannels, length, sampleRate);
+  for (let channelIndex = 0; channelIndex < numberOfChannels; channelIndex += 1) {
+    buffer.copyToChannel(clip.getChannelData(channelIndex), channelIndex);
+  }
   const node = new AudioBufferSourceNode(context, { buffer, loop: true });
   node.start();
   return { node, release: () => node.stop() };
