@@ -40,6 +40,7 @@ const INPUT_PATHS = [
   path.join(__dirname, 'weights/weightFiles.ts'),
   path.join(ROOT_DIRECTORY, 'mobile/src/analysis/windows.ts'),
   path.join(ROOT_DIRECTORY, 'mobile/src/constants/limits.ts'),
+  path.join(ROOT_DIRECTORY, 'mobile/src/types/recording.ts'),
 ];
 
 function getModelPaths(directory: string): ModelPaths {

@@ -1,7 +1,7 @@
 import type { ModelManifest } from '../../mobile/src/analysis/modelManifest';
-import { OTHER_SOUNDS } from '../../mobile/src/analysis/otherSounds';
 import { WINDOW_SEC } from '../../mobile/src/analysis/windows';
 import { SAMPLE_RATE_HZ } from '../../mobile/src/constants/limits';
+import { OTHER_SOUNDS } from '../../mobile/src/types/recording';
 import type { Weights } from '../weights/weightFiles';
 import { type AddedParameters, readAddedParameters } from './addedParameters';
 import { addBackbone } from './backbone';

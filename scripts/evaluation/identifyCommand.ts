@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { MIN_CONFIDENT_SCORE } from '../../mobile/src/analysis/rankMatches';
+import { isConfident } from '../../mobile/src/analysis/rankMatches';
 import {
   type AnalysisSummary,
   summariseAnalysis,
@@ -25,9 +25,8 @@ function formatMatch({ rank, speciesId, score, isUnusual, timeRanges }: RankedMa
 }
 
 function formatText(file: string, { matches, noMatchReason }: AnalysisSummary): string {
-  const isConfident = matches.some(({ score }) => score >= MIN_CONFIDENT_SCORE);
   const reason = noMatchReason ? ` (${noMatchReason})` : '';
-  const heading = isConfident ? file : `${file}: No confident match${reason}`;
+  const heading = isConfident(matches) ? file : `${file}: No confident match${reason}`;
   return [heading, ...matches.map(formatMatch)].join('\n');
 }
 

@@ -1,4 +1,4 @@
-import { MIN_CONFIDENT_SCORE } from '../../mobile/src/analysis/rankMatches';
+import { isConfident } from '../../mobile/src/analysis/rankMatches';
 import type { RankedMatch } from '../../mobile/src/types/recording';
 
 export type ClipResult = {
@@ -21,17 +21,13 @@ function isFirstMatchCorrect({ matches, speciesId }: ClipResult): boolean {
   return matches.length > 0 && matches[0].speciesId === speciesId;
 }
 
-function isFirstMatchConfident({ matches }: ClipResult): boolean {
-  return matches.length > 0 && matches[0].score >= MIN_CONFIDENT_SCORE;
-}
-
 function isSpeciesListed({ matches, speciesId }: ClipResult): boolean {
   return matches.some((match) => match.speciesId === speciesId);
 }
 
 export function computeMetrics(results: readonly ClipResult[]): Metrics {
   const count = results.length;
-  const confidentResults = results.filter(isFirstMatchConfident);
+  const confidentResults = results.filter(({ matches }) => isConfident(matches));
   const confidentCorrectCount = confidentResults.filter(isFirstMatchCorrect).length;
   return {
     count,

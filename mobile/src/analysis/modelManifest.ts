@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { OTHER_SOUNDS } from './otherSounds';
+import { OTHER_SOUNDS } from '../types/recording';
 
 const modelManifestSchema = z.object({
   version: z.string(),

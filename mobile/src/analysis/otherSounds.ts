@@ -8,5 +8,3 @@ export const ZERO_OTHER_SOUNDS: Readonly<Record<OtherSound, number>> = {
   speech: 0,
   machine: 0,
 };
-
-export const OTHER_SOUNDS = Object.keys(ZERO_OTHER_SOUNDS) as OtherSound[];

@@ -119,6 +119,10 @@ function findRival(
   });
 }
 
+export function isConfident(rankedMatches: readonly Pick<RankedMatch, 'score'>[]): boolean {
+  return rankedMatches.length > 0 && rankedMatches[0].score >= MIN_CONFIDENT_SCORE;
+}
+
 /** Returns the best matches in rank order. `isSpeciesAbsent` selects the out-of-season factor. */
 export function rankMatches(
   output: ClassifierOutput,

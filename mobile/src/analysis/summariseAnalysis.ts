@@ -1,7 +1,11 @@
-import type { NoMatchReason, OtherSound, RankedMatch } from '../types/recording';
+import {
+  OTHER_SOUNDS,
+  type NoMatchReason,
+  type OtherSound,
+  type RankedMatch,
+} from '../types/recording';
 import type { ClassifierOutput, WindowProbabilities } from './classifier';
-import { OTHER_SOUNDS } from './otherSounds';
-import { MIN_CONFIDENT_SCORE, rankMatches } from './rankMatches';
+import { isConfident, rankMatches } from './rankMatches';
 
 export type AnalysisSummary = {
   matches: RankedMatch[];
@@ -57,7 +61,6 @@ export function summariseAnalysis(
 ): AnalysisSummary {
   const matches = rankMatches(output, isSpeciesAbsent);
   const hasSpeech = getSoundProbability(output.windows, 'speech') >= MIN_SPEECH_PROBABILITY;
-  const hasConfidentMatch = matches.some(({ score }) => score >= MIN_CONFIDENT_SCORE);
-  const noMatchReason = hasConfidentMatch ? undefined : findNoMatchReason(output.windows);
+  const noMatchReason = isConfident(matches) ? undefined : findNoMatchReason(output.windows);
   return { matches, hasSpeech, noMatchReason };
 }

@@ -28,7 +28,11 @@ export function AppText(props: AppTextProps): ReactNode {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'], flexShrink: 1 },
+        {
+          color: colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'],
+          flexShrink: 1,
+          minWidth: 0,
+        },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -1,4 +1,4 @@
-import { MIN_CONFIDENT_SCORE } from '../analysis/rankMatches';
+import { isConfident } from '../analysis/rankMatches';
 import { findSpecies } from '../species/catalog';
 import type { Coordinates, Match, Recording } from '../types/recording';
 import type { Species } from '../types/species';
@@ -9,7 +9,7 @@ type Identification = {
 };
 
 export function hasConfidentMatch({ matches }: Identification): boolean {
-  return matches.length > 0 && matches[0].score >= MIN_CONFIDENT_SCORE;
+  return isConfident(matches);
 }
 
 /** Returns the confirmed species, or else the top match if it is confident. */
