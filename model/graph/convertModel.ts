@@ -32,7 +32,7 @@ function createManifest(parameters: AddedParameters, speciesIds: string[]): Mode
     confidenceThresholds: { likely: likely / 100, veryLikely: veryLikely / 100 },
     sampleRateHz: SAMPLE_RATE_HZ,
     windowSec: WINDOW_SEC,
-    otherSounds: OTHER_SOUNDS,
+    otherSounds: [...OTHER_SOUNDS],
     speciesIds,
   };
 }
